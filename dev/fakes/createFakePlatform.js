@@ -1,0 +1,24 @@
+import { createObservable } from '../../src/utils/observable';
+import { createFakeBluetooth } from './fakeBluetooth';
+
+const doNothing = () => {};
+
+/** The members of a platform that the preview, the tests and the benchmarks have in common. */
+export function createFakePlatform({ clock, simulation }) {
+  return {
+    os: 'android',
+    clock,
+    bluetooth: createFakeBluetooth({ clock, simulation }),
+    createTransport: simulation.createTransport,
+    appState: createObservable({ isInBackground: false }),
+    alarmOutput: { playSound: doNothing, vibrate: doNothing },
+    random: {
+      createUuid: () => crypto.randomUUID(),
+      getRandomValues: (array) => crypto.getRandomValues(array),
+    },
+    openSystemSettings: () =>
+      simulation.state.setState({ bluetoothAccess: 'granted', isLocationAllowed: true }),
+    hideSplashScreen: doNothing,
+    setKeepAwake: doNothing,
+  };
+}

@@ -1,0 +1,44 @@
+import { createAlarmService } from './alarms/alarmService';
+import { createBluetoothScanner } from './connection/bluetoothScanner';
+import { createTelemetryServices } from './createTelemetryServices';
+import { createPeakTracker } from './dashboard/peakTracker';
+import { openDatabase } from './storage/database';
+import { createSettingsRepository } from './storage/settingsRepository';
+import { createWriteRetryQueue } from './storage/writeRetryQueue';
+import { startDashboardDemand } from './telemetry/dashboardDemand';
+import { createSampleHistory } from './telemetry/sampleHistory';
+import { createTicker } from './ticker';
+
+/** Each factory receives the services above it. A service may define `start` and `dispose`. */
+const SERVICE_FACTORIES = {
+  writes: createWriteRetryQueue,
+  settingsRepository: createSettingsRepository,
+  ticker: createTicker,
+  scanner: createBluetoothScanner,
+  history: createSampleHistory,
+  peaks: createPeakTracker,
+  alarms: createAlarmService,
+};
+
+export async function createServices(platform) {
+  const services = { database: await openDatabase(platform), ...createTelemetryServices(platform) };
+  for (const [name, createService] of Object.entries(SERVICE_FACTORIES)) {
+    services[name] = createService(services);
+  }
+  startDashboardDemand(services);
+  services.connection.state.subscribeToKeys(['session'], ({ session }) =>
+    platform.setKeepAwake(session !== null),
+  );
+  return services;
+}
+
+/** Restores what was in progress. Call it after the stored configuration has been applied. */
+export async function startServices(services) {
+  await Promise.all(Object.values(services).map((service) => service.start?.()));
+}
+
+export function disposeServices(services) {
+  Object.values(services)
+    .reverse()
+    .forEach((service) => service.dispose?.());
+}

@@ -1,0 +1,94 @@
+import { getPhysicalHeader } from '../adapter/protocols';
+import { findEcuForPid } from '../obd/ecus';
+import { Condition } from '../telemetry/sampleBus';
+
+/** Speed techniques. Each level includes those below it. */
+export const Technique = { BROADCAST: 0, PHYSICAL: 1, COUNTED: 2, BATCHED: 3 };
+
+export const MAX_FAILURE_COUNT = 3;
+const PAUSE_DURATION_MS = 30000;
+/** NO DATA costs a full adapter timeout, so a request that keeps returning it is polled slowly. */
+const UNAVAILABLE_PERIOD_MS = 2000;
+const MAX_FALLBACK_COUNT = 2;
+
+export function getTargetKey({ header, request }) {
+  return `${header ?? ''}:${request}`;
+}
+
+function getAddress(item, session) {
+  const { protocol, capabilities } = session;
+  if (item.header) return { header: item.header, ecu: item.ecu };
+  const ecu = item.pid ? findEcuForPid(session, item.pid) : undefined;
+  const isPhysical = capabilities.hasPhysicalAddressing && ecu !== undefined;
+  return {
+    header: (isPhysical && getPhysicalHeader(protocol, ecu)) || protocol.broadcastHeader,
+    ecu,
+  };
+}
+
+/** Creates the polling state of one request, which all items with that request share. */
+export function createPollTarget(item, session) {
+  return {
+    request: item.request,
+    /** Set for Mode 01 requests that are addressed from the support bitmaps. */
+    pid: item.pid,
+    receiveFilter: item.receiveFilter ?? null,
+    /** An undefined `ecu` is bound to one responder by the first reply. */
+    ...getAddress(item, session),
+    items: [],
+    maxTechnique: Technique.BATCHED,
+    /** `{ dataLength, frameCount, messageCount }` of a reply that no response count cut short. */
+    replyShape: null,
+    failureCount: 0,
+    errorCount: 0,
+    fallbackCount: 0,
+    suspendedUntilMs: 0,
+  };
+}
+
+/** The last attempt before a target is paused or slowed uses no speed technique. */
+export function isFallbackAttempt(target) {
+  return target.failureCount === MAX_FAILURE_COUNT - 1;
+}
+
+export function getTechnique(target) {
+  if (isFallbackAttempt(target)) return Technique.BROADCAST;
+  return Math.min(target.maxTechnique, target.replyShape ? Technique.BATCHED : Technique.PHYSICAL);
+}
+
+/** A target that repeatedly answers only the fallback attempt gives up its highest technique. */
+export function recordSuccess(target) {
+  target.fallbackCount = isFallbackAttempt(target) ? target.fallbackCount + 1 : 0;
+  if (target.fallbackCount >= MAX_FALLBACK_COUNT) {
+    target.maxTechnique = Math.max(Technique.BROADCAST, target.maxTechnique - 1);
+    target.fallbackCount = 0;
+  }
+  target.failureCount = 0;
+  target.errorCount = 0;
+}
+
+/** Records NO DATA or a refusal. Returns the condition of the target's items. */
+export function recordUnavailable(target, nowMs) {
+  target.failureCount++;
+  target.errorCount = 0;
+  if (target.failureCount >= MAX_FAILURE_COUNT)
+    target.suspendedUntilMs = nowMs + UNAVAILABLE_PERIOD_MS;
+  return Condition.UNAVAILABLE;
+}
+
+/** Records "?", a timeout or a damaged reply. Returns the condition of the items, or null. */
+export function recordError(target, nowMs) {
+  target.failureCount++;
+  target.errorCount++;
+  if (!isPaused(target)) return null;
+  target.suspendedUntilMs = nowMs + PAUSE_DURATION_MS;
+  return Condition.PAUSED;
+}
+
+export function isPaused(target) {
+  return target.errorCount >= MAX_FAILURE_COUNT;
+}
+
+export function resumeTarget(target) {
+  Object.assign(target, { failureCount: 0, errorCount: 0, suspendedUntilMs: 0 });
+}

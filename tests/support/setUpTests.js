@@ -1,0 +1,7 @@
+import { configureGlobal } from 'fast-check';
+
+configureGlobal({ seed: 66, numRuns: 200 });
+
+afterEach(() => {
+  jest.clearAllTimers();
+});

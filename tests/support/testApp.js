@@ -1,0 +1,75 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../src/App';
+import { createTestPlatform } from './testPlatform';
+
+/** React renders only when an `act` ends, so long waits are split into steps. */
+const STEP_MS = 500;
+
+export async function advanceTime(durationMs) {
+  for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= STEP_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(Math.min(remainingMs, STEP_MS)));
+  }
+}
+
+/** Returns the topmost control with an accessible name. */
+export function getControl(name, role = 'button') {
+  return screen.getAllByRole(role, { name }).at(-1);
+}
+
+export async function press(name, role = 'button') {
+  await act(async () => fireEvent.press(getControl(name, role)));
+  await advanceTime(100);
+}
+
+export function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export function getGauge(itemId) {
+  return screen.getByTestId(`gauge-${itemId}`);
+}
+
+export async function renderApp(platform) {
+  render(<App platform={platform} />);
+  await advanceTime(STEP_MS);
+}
+
+/** Renders a fresh install, up to the Connect screen. Options: see createTestPlatform. */
+export async function launchApp(options) {
+  const testPlatform = await createTestPlatform(options);
+  await renderApp(testPlatform.platform);
+  await press('Get started');
+  return testPlatform;
+}
+
+export async function selectScannedAdapter({ simulation }) {
+  await press('Scan for adapters');
+  await advanceTime(STEP_MS);
+  await press(simulation.vehicles.vehicle.name);
+  await advanceTime(3000);
+}
+
+/** Renders a fresh install, connects it and opens the Dashboard. */
+export async function launchConnectedApp(options) {
+  const testPlatform = await launchApp(options);
+  await selectScannedAdapter(testPlatform);
+  await press('Open Dashboard');
+  await advanceTime(1000);
+  return testPlatform;
+}
+
+export async function openItemSettings(itemId) {
+  fireEvent.press(getGauge(itemId));
+  await advanceTime(100);
+}
+
+export async function openFromMore(title) {
+  await press('More', 'tab');
+  await press(title);
+}
+
+export async function addGauge(label) {
+  await press('Add gauge');
+  typeText('Search', label);
+  await press(label);
+}
