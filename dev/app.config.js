@@ -1,0 +1,9 @@
+const { name, slug, userInterfaceStyle } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  userInterfaceStyle,
+  platforms: ['web'],
+  web: { bundler: 'metro', output: 'single' },
+};

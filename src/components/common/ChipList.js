@@ -1,0 +1,67 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { usePalette } from '../../contexts/PaletteContext';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const SELECTED_CHIP_OFFSET = 80;
+
+/** Selects one of any number of `options`, which are `{ value, label }`. */
+export function ChipList({ label, options, value, onChange }) {
+  const palette = usePalette();
+  const scrollRef = useRef(null);
+  const chipOffsets = useRef(new Map());
+
+  useEffect(() => {
+    const offset = chipOffsets.current.get(value);
+    if (offset !== undefined)
+      scrollRef.current.scrollTo({ x: Math.max(0, offset - SELECTED_CHIP_OFFSET) });
+  }, [value]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+    >
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              label={option.label}
+              aria-checked={isSelected}
+              style={styles.target}
+              onLayout={({ nativeEvent }) =>
+                chipOffsets.current.set(option.value, nativeEvent.layout.x)
+              }
+              onPress={() => onChange(option.value)}
+            >
+              <View
+                style={[
+                  styles.chip,
+                  { backgroundColor: isSelected ? palette.tones.accent.solid : palette.control },
+                ]}
+              >
+                <AppText variant="control" style={isSelected && { color: palette.onSolid }}>
+                  {option.label}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0 },
+  chips: { flexDirection: 'row', gap: 8 },
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  chip: { paddingHorizontal: 15, paddingVertical: 8, borderRadius: 20 },
+});

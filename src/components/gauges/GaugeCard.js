@@ -1,0 +1,114 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../../constants/theme';
+import { usePalette } from '../../contexts/PaletteContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useLiveValue } from '../../hooks/useLiveValue';
+import { useServiceState } from '../../hooks/useServiceState';
+import { formatMultiplier, formatRate } from '../../utils/formatting';
+import { Hint } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Stack';
+import { Touchable } from '../common/Touchable';
+import { Gauge, useReadingState } from './Gauge';
+
+const PADDING = 12;
+const BORDER_WIDTH = 1.5;
+const MAX_TILE_DIAL_SIZE = 172;
+/** The longest label that clears the arc of a hero dial beside it. */
+const MAX_CORNER_LABEL_LENGTH = 13;
+
+function MeasuredRate({ itemId }) {
+  const { bus } = useServices();
+  const rateHz = useLiveValue(() => bus.getMeasuredRateHz(itemId), 1000);
+  return rateHz !== null && <Hint>{formatRate(rateHz >= 3 ? Math.round(rateHz) : rateHz)}</Hint>;
+}
+
+function GaugeStatus({ display, alarmSide, readingState, isHero }) {
+  if (readingState === 'paused') return <Icon name="play-circle-outline" tone="accent" size={20} />;
+  if (readingState === 'stale') return <Icon name="clock-alert-outline" size={18} />;
+  if (alarmSide) return <Badge tone="error" text={alarmSide.toUpperCase()} />;
+  return (
+    <Row gap={4}>
+      {display.item.isEstimate && <Hint>est.</Hint>}
+      {display.config.alarmLimits.length > 0 && <Icon name="bell-outline" size={18} />}
+      {display.config.gaugeStyle === 'bar' && (
+        <Hint>{formatMultiplier(display.scaleExponent)}</Hint>
+      )}
+      {isHero && <MeasuredRate itemId={display.item.id} />}
+    </Row>
+  );
+}
+
+/**
+ * A Dashboard tile, or the hero card when `heroDialSize` is set. The callbacks receive the item id.
+ * Pressing a paused gauge resumes it instead.
+ */
+export const GaugeCard = memo(function GaugeCard({
+  display,
+  width,
+  heroDialSize,
+  onPress,
+  onLongPress,
+}) {
+  const palette = usePalette();
+  const { alarms, scheduler } = useServices();
+  const { id: itemId, label } = display.item;
+  const alarmSide = useServiceState(alarms, ({ activeSides }) => activeSides[itemId]);
+  const readingState = useReadingState(itemId);
+  const isHero = heroDialSize !== undefined;
+  const isPaused = readingState === 'paused';
+  const hasCornerLabel =
+    isHero && label.length <= MAX_CORNER_LABEL_LENGTH && width - heroDialSize > 110;
+
+  return (
+    <Touchable
+      testID={`gauge-${itemId}`}
+      accessibilityHint={
+        isPaused ? 'Resumes this gauge' : 'Opens its settings. Hold to add it to the plot.'
+      }
+      style={{ width }}
+      onPress={isPaused ? scheduler.resumePausedItems : () => onPress(itemId)}
+      onLongPress={() => onLongPress(itemId)}
+    >
+      <Card
+        style={[
+          styles.card,
+          !isHero && styles.tile,
+          alarmSide && { borderColor: palette.tones.error.color },
+        ]}
+      >
+        <Row gap={4} style={[styles.header, hasCornerLabel && styles.cornerHeader]}>
+          <Hint numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.label}>
+            {label}
+          </Hint>
+          <GaugeStatus
+            display={display}
+            alarmSide={alarmSide}
+            readingState={readingState}
+            isHero={isHero}
+          />
+        </Row>
+        <View style={styles.body}>
+          <Gauge
+            display={display}
+            width={width - 2 * (PADDING + BORDER_WIDTH)}
+            maxDialSize={heroDialSize ?? MAX_TILE_DIAL_SIZE}
+            isAlarmActive={Boolean(alarmSide)}
+          />
+        </View>
+      </Card>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 5, padding: PADDING, borderWidth: BORDER_WIDTH, overflow: 'hidden' },
+  tile: { borderRadius: RADIUS.tile },
+  header: { minHeight: 21 },
+  cornerHeader: { marginBottom: -14 },
+  label: { flex: 1 },
+  body: { flexGrow: 1, justifyContent: 'center' },
+});

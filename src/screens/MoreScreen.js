@@ -1,0 +1,44 @@
+import { ListCard } from '../components/common/Card';
+import { ListRow } from '../components/common/ListRow';
+import { Screen } from '../components/common/Screen';
+import { ConnectionChip } from '../components/connection/ConnectionChip';
+
+const LINK_GROUPS = [
+  [
+    {
+      route: 'Connect',
+      title: 'Connect',
+      subtitle: 'Adapters and vehicle',
+      icon: 'connection',
+      tone: 'accent',
+    },
+  ],
+  [
+    {
+      route: 'Settings',
+      title: 'Settings',
+      subtitle: 'Units and timeouts',
+      icon: 'cog',
+      tone: 'neutral',
+    },
+  ],
+];
+
+export function MoreScreen({ navigation }) {
+  return (
+    <Screen title="More" isTab right={<ConnectionChip />}>
+      {LINK_GROUPS.map((links) => (
+        <ListCard key={links[0].route}>
+          {links.map(({ route, ...rowProps }) => (
+            <ListRow
+              key={route}
+              label={rowProps.title}
+              onPress={() => navigation.navigate(route)}
+              {...rowProps}
+            />
+          ))}
+        </ListCard>
+      ))}
+    </Screen>
+  );
+}

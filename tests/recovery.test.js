@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+import { launchApp, openFromMore, press, renderApp } from './support/testApp';
+import { createTestPlatform } from './support/testPlatform';
+
+test('recovers when the database opens on a second attempt', async () => {
+  const { platform } = await createTestPlatform();
+  const openDatabase = jest.fn(platform.openDatabase).mockRejectedValueOnce(new Error('locked'));
+  await renderApp({ ...platform, openDatabase });
+  expect(screen.getByText('Your saved data did not open')).toBeVisible();
+
+  await press('Try again');
+
+  expect(screen.getByText('Welcome to Glowplug')).toBeVisible();
+});
+
+test('does not overwrite stored settings that cannot be parsed', async () => {
+  const { platform, database } = await launchApp();
+  screen.unmount();
+  await database.runAsync("UPDATE settings SET value = '{damaged'");
+
+  await renderApp(platform);
+
+  expect(screen.getByText('Your saved data did not open')).toBeVisible();
+  expect(await database.getAllAsync('SELECT value FROM settings')).toEqual([{ value: '{damaged' }]);
+});
+
+test('reports a failed settings write until a retry succeeds', async () => {
+  const { simulation, database } = await launchApp();
+  await press('Back');
+  await openFromMore('Settings');
+  simulation.state.setState({ isStorageFull: true });
+  await press('Metric', 'radio');
+  expect(screen.getByText('Your latest changes are not saved')).toBeVisible();
+
+  simulation.state.setState({ isStorageFull: false });
+  await press('Try again');
+
+  expect(screen.queryByText('Your latest changes are not saved')).toBeNull();
+  expect((await database.getFirstAsync('SELECT value FROM settings')).value).toContain('metric');
+});
+
+test('shows a recovery screen after a render error', async () => {
+  const { platform } = await createTestPlatform();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  // Only the navigator reads the app state while rendering.
+  jest.spyOn(platform.appState, 'getState').mockReturnValue(null);
+
+  await renderApp(platform);
+
+  expect(screen.getByText('This screen ran into a problem')).toBeVisible();
+  consoleError.mockRestore();
+});
