@@ -7,6 +7,7 @@ import { createAppState } from '../src/platform/createAppState';
 import { createClock } from '../src/platform/createClock';
 import { createFakePlatform } from './fakes/createFakePlatform';
 import { limitStorage } from './fakes/limitStorage';
+import { createBrowserFiles } from './preview/browserFiles';
 import { ControlSheet } from './preview/ControlSheet';
 import { createSimulation } from './simulator/createSimulation';
 
@@ -15,6 +16,7 @@ const simulation = createSimulation({ clock, mode: 'drive', transportOptions: { 
 
 const platform = {
   ...createFakePlatform({ clock, simulation }),
+  files: createBrowserFiles(simulation),
   appState: createAppState(),
   alarmOutput: createAlarmOutput('web'),
   openDatabase: async () =>

@@ -1,5 +1,6 @@
 import { createObservable } from '../../src/utils/observable';
 import { createFakeBluetooth } from './fakeBluetooth';
+import { createMemoryFiles } from './memoryFiles';
 
 const doNothing = () => {};
 
@@ -10,6 +11,7 @@ export function createFakePlatform({ clock, simulation }) {
     clock,
     bluetooth: createFakeBluetooth({ clock, simulation }),
     createTransport: simulation.createTransport,
+    files: createMemoryFiles({ simulation }),
     appState: createObservable({ isInBackground: false }),
     alarmOutput: { playSound: doNothing, vibrate: doNothing },
     random: {

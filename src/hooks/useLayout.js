@@ -5,7 +5,7 @@ import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, TAB_BAR } from '../constants/theme';
 const MAX_COMPACT_HEIGHT = 500;
 const MAX_NARROW_WIDTH = 360;
 /** The padding and border on both sides of a card. */
-const CARD_INSET = 34;
+export const CARD_INSET = 34;
 
 /** Returns the measurements that screens derive from the window and its safe area. */
 export function useLayout() {

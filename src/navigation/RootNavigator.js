@@ -4,7 +4,14 @@ import { usePalette } from '../contexts/PaletteContext';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { EditPageScreen } from '../screens/dashboard/EditPageScreen';
 import { ItemSettingsScreen } from '../screens/itemSettings/ItemSettingsScreen';
+import { PlotScreen } from '../screens/PlotScreen';
+import { RecordingScreen } from '../screens/recordings/RecordingScreen';
+import { RecordingsScreen } from '../screens/recordings/RecordingsScreen';
+import { ReplayScreen } from '../screens/recordings/ReplayScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
+import { TimerSetupScreen } from '../screens/timers/TimerSetupScreen';
+import { TimersScreen } from '../screens/timers/TimersScreen';
 import { renderScreenLayout } from './ScreenVisibility';
 import { TabNavigator } from './TabNavigator';
 
@@ -15,13 +22,23 @@ const SCREENS = {
   Connect: ConnectScreen,
   EditPage: EditPageScreen,
   ItemSettings: ItemSettingsScreen,
+  Plot: PlotScreen,
+  Statistics: StatisticsScreen,
+  Timers: TimersScreen,
+  TimerSetup: TimerSetupScreen,
+  Recordings: RecordingsScreen,
+  Recording: RecordingScreen,
+  Replay: ReplayScreen,
   Settings: SettingsScreen,
 };
+
+// A back swipe from anywhere on the screen would compete with panning a plot.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function RootNavigator() {
   return (
     <NavigationContainer theme={usePalette().isDark ? DarkTheme : DefaultTheme}>
-      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
         {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -10,6 +10,7 @@ import { createBluetooth } from './bluetooth/createBluetooth';
 import { createAlarmOutput } from './createAlarmOutput';
 import { createAppState } from './createAppState';
 import { createClock } from './createClock';
+import { createFiles } from './createFiles';
 import { createBleTransport } from './transports/bleTransport';
 import { createClassicTransport } from './transports/classicTransport';
 import { createTcpTransport } from './transports/tcpTransport';
@@ -41,6 +42,7 @@ export function createDevicePlatform() {
     clock,
     bluetooth,
     createTransport,
+    files: createFiles(),
     appState: createAppState(),
     alarmOutput: createAlarmOutput(os),
     random: { createUuid: randomUUID, getRandomValues },

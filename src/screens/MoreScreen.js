@@ -12,6 +12,13 @@ const LINK_GROUPS = [
       icon: 'connection',
       tone: 'accent',
     },
+    {
+      route: 'Recordings',
+      title: 'Recordings',
+      subtitle: 'Replay and export',
+      icon: 'chart-timeline-variant',
+      tone: 'teal',
+    },
   ],
   [
     {

@@ -2,12 +2,17 @@ import { createAlarmService } from './alarms/alarmService';
 import { createBluetoothScanner } from './connection/bluetoothScanner';
 import { createTelemetryServices } from './createTelemetryServices';
 import { createPeakTracker } from './dashboard/peakTracker';
+import { createExportService } from './files/exportService';
+import { createRecorder } from './recordings/recorder';
+import { createRecordingRepository } from './recordings/recordingRepository';
+import { createStatisticsService } from './statistics/statisticsService';
 import { openDatabase } from './storage/database';
 import { createSettingsRepository } from './storage/settingsRepository';
 import { createWriteRetryQueue } from './storage/writeRetryQueue';
 import { startDashboardDemand } from './telemetry/dashboardDemand';
 import { createSampleHistory } from './telemetry/sampleHistory';
 import { createTicker } from './ticker';
+import { createTimerService } from './timers/timerService';
 
 /** Each factory receives the services above it. A service may define `start` and `dispose`. */
 const SERVICE_FACTORIES = {
@@ -18,6 +23,11 @@ const SERVICE_FACTORIES = {
   history: createSampleHistory,
   peaks: createPeakTracker,
   alarms: createAlarmService,
+  statistics: createStatisticsService,
+  timers: createTimerService,
+  exporter: createExportService,
+  recordings: createRecordingRepository,
+  recorder: createRecorder,
 };
 
 export async function createServices(platform) {

@@ -35,9 +35,13 @@ export function formatRate(rateHz) {
   return `${Number(rateHz.toFixed(1))} Hz`;
 }
 
+export function formatInteger(integer) {
+  return String(integer).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 /** Formats `1 sample` or `7,360 samples`. */
 export function formatCount(count, noun) {
-  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${formatInteger(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Formats `m:ss` or `h:mm:ss`. */

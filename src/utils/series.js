@@ -49,6 +49,10 @@ export function findPointIndex({ timestampsMs, length }, timestampMs) {
   return lowIndex;
 }
 
+export function getTimeInWindow({ startMs, endMs }, fraction) {
+  return startMs + fraction * (endMs - startMs);
+}
+
 export function getPoint({ timestampsMs, values }, index) {
   return { timestampMs: timestampsMs[index], value: values[index] };
 }

@@ -1,4 +1,5 @@
 import { findPointIndex } from './series';
+import { convertFromBase } from './units';
 
 /**
  * Reduces a window of a series to the minimum and maximum of each pixel column, so that no peak is
@@ -49,8 +50,12 @@ export function decimateSeries(series, { startMs, endMs }, columnCount) {
   return result;
 }
 
-/** Returns the SVG paths `{ line, area }` of a decimated series. Each gap starts a new subpath. */
-export function buildTracePaths(series, { indexes, gapFlags }, { window, axis, width, height }) {
+/** Returns the SVG paths `{ line, area }` of a decimated series, on an `axis` in `unit`. */
+export function buildTracePaths(
+  series,
+  { indexes, gapFlags },
+  { window, axis, unit, width, height },
+) {
   const { timestampsMs, values } = series;
   const pixelsPerMs = width / (window.endMs - window.startMs);
   const pixelsPerUnit = height / (axis.max - axis.min);
@@ -59,7 +64,9 @@ export function buildTracePaths(series, { indexes, gapFlags }, { window, axis, w
 
   indexes.forEach((pointIndex, index) => {
     const x = Math.round((timestampsMs[pointIndex] - window.startMs) * pixelsPerMs * 4) / 4;
-    const y = Math.round((axis.max - values[pointIndex]) * pixelsPerUnit * 4) / 4;
+    // A reciprocal unit turns 0 into Infinity, which is drawn beyond the top edge.
+    const offset = (axis.max - convertFromBase(values[pointIndex], unit)) * pixelsPerUnit;
+    const y = Math.round(Math.max(offset, -height) * 4) / 4;
     if (gapFlags[index]) {
       segment = { start: `M${x} ${y}`, startX: x, endX: x, lines: '' };
       segments.push(segment);

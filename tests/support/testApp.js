@@ -11,6 +11,13 @@ export async function advanceTime(durationMs) {
   }
 }
 
+/** Advances time until `text` disappears, for at most `timeoutMs`. */
+export async function advanceWhileShown(text, timeoutMs) {
+  for (let elapsedMs = 0; elapsedMs < timeoutMs && screen.queryByText(text); elapsedMs += STEP_MS) {
+    await advanceTime(STEP_MS);
+  }
+}
+
 /** Returns the topmost control with an accessible name. */
 export function getControl(name, role = 'button') {
   return screen.getAllByRole(role, { name }).at(-1);
@@ -46,7 +53,7 @@ export async function selectScannedAdapter({ simulation }) {
   await press('Scan for adapters');
   await advanceTime(STEP_MS);
   await press(simulation.vehicles.vehicle.name);
-  await advanceTime(3000);
+  await advanceWhileShown('Connecting to your vehicle…', 15000);
 }
 
 /** Renders a fresh install, connects it and opens the Dashboard. */

@@ -2,6 +2,7 @@ import { Path, Svg } from 'react-native-svg';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useLiveValue } from '../../hooks/useLiveValue';
+import { getDisplayRange } from '../../services/plots/plotFrame';
 import { buildTracePaths, decimateSeries } from '../../utils/tracePath';
 
 const WINDOW_MS = 30000;
@@ -11,7 +12,7 @@ const HEIGHT = 22;
 const MIN_SPAN_RATIO = 0.05;
 
 /** The last 30 seconds of an item. */
-export function Sparkline({ display: { item, unit }, width, tone }) {
+export function Sparkline({ display: { item, unit, axis: gaugeAxis }, width, tone }) {
   const { history, platform } = useServices();
   const path = useLiveValue(() => {
     const series = history.getSeries(item.id);
@@ -21,12 +22,11 @@ export function Sparkline({ display: { item, unit }, width, tone }) {
       endMs,
     };
     const points = decimateSeries(series, window, width / 3);
-    const middle = (points.min + points.max) / 2;
-    const halfSpan =
-      Math.max(points.max - points.min, (item.max - item.min) * MIN_SPAN_RATIO) *
-      (unit.isReciprocal ? -0.6 : 0.6);
+    const [min, max] = getDisplayRange(points, unit) ?? [0, 0];
+    const middle = (min + max) / 2;
+    const halfSpan = 0.6 * Math.max(max - min, (gaugeAxis.max - gaugeAxis.min) * MIN_SPAN_RATIO);
     const axis = { min: middle - halfSpan, max: middle + halfSpan };
-    return buildTracePaths(series, points, { window, axis, width, height: HEIGHT }).line;
+    return buildTracePaths(series, points, { window, axis, unit, width, height: HEIGHT }).line;
   }, REFRESH_INTERVAL_MS);
 
   return (

@@ -9,15 +9,20 @@ import { ConnectionChip } from '../../components/connection/ConnectionChip';
 import { ConnectionNotice, RateLimitNotice } from '../../components/connection/ConnectionNotice';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useItemDisplays } from '../../hooks/useItems';
+import { useLayout } from '../../hooks/useLayout';
 import { selectActivePage } from '../../store/dashboardsSlice';
 import { selectVehicle } from '../../store/vehiclesSlice';
 import { AddGaugeSheet } from './AddGaugeSheet';
 import { GaugeGrid } from './GaugeGrid';
+import { Toolbar } from './Toolbar';
+import { useAddTrace } from './useAddTrace';
 
 export function DashboardScreen({ navigation }) {
   const hasVehicle = useSelector((state) => selectVehicle(state) !== null);
   const displays = useItemDisplays(useSelector(selectActivePage).itemIds);
   const gaugePicker = useDisclosure();
+  const { isCompact } = useLayout();
+  const { addTrace, replaceTraceSheet } = useAddTrace();
   const openItemSettings = useCallback(
     (itemId) => navigation.navigate('ItemSettings', { itemId }),
     [navigation],
@@ -25,9 +30,7 @@ export function DashboardScreen({ navigation }) {
 
   function renderPage() {
     if (displays.length > 0) {
-      return (
-        <GaugeGrid displays={displays} onPress={openItemSettings} onLongPress={openItemSettings} />
-      );
+      return <GaugeGrid displays={displays} onPress={openItemSettings} onLongPress={addTrace} />;
     }
     return hasVehicle ? (
       <EmptyState
@@ -45,8 +48,16 @@ export function DashboardScreen({ navigation }) {
     );
   }
 
+  const headerControls = (
+    <>
+      {isCompact && <Toolbar />}
+      <ConnectionChip />
+    </>
+  );
+
   return (
-    <Screen title="Dashboard" isTab isFullWidth right={<ConnectionChip />}>
+    <Screen title="Dashboard" isTab isFullWidth right={headerControls}>
+      {!isCompact && <Toolbar />}
       {hasVehicle && <ConnectionNotice purpose="see live values" />}
       <RateLimitNotice />
       {renderPage()}
@@ -64,6 +75,7 @@ export function DashboardScreen({ navigation }) {
         </Column>
       </Row>
       {gaugePicker.isOpen && <AddGaugeSheet onClose={gaugePicker.close} />}
+      {replaceTraceSheet}
       <WelcomeSheet />
     </Screen>
   );

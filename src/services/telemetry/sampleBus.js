@@ -24,13 +24,15 @@ function createChannel() {
   };
 }
 
+/** Returns the age at which the value of an item with this sample period is stale. */
+export function computeStaleAgeMs(periodMs) {
+  return Math.max(MIN_STALE_AGE_MS, STALE_PERIOD_COUNT * periodMs);
+}
+
 function getStaleAgeMs({ demandHz, intervalSumMs, intervalWeight }) {
   const achievedPeriodMs = intervalWeight > 0 ? intervalSumMs / intervalWeight : 0;
   const requestedPeriodMs = demandHz > 0 ? 1000 / demandHz : 0;
-  return Math.max(
-    MIN_STALE_AGE_MS,
-    STALE_PERIOD_COUNT * Math.max(achievedPeriodMs, requestedPeriodMs),
-  );
+  return computeStaleAgeMs(Math.max(achievedPeriodMs, requestedPeriodMs));
 }
 
 /** Updates the interval average and returns whether a gap precedes the sample. */

@@ -1,4 +1,4 @@
-import { appendPoint, createSeries } from '../../utils/series';
+import { appendPoint, copySeries, createSeries } from '../../utils/series';
 
 /** Keeps at least the last five minutes of each item at 50 Hz, as a series (see utils/series.js). */
 export function createSampleHistory({ bus }) {
@@ -12,5 +12,9 @@ export function createSampleHistory({ bus }) {
   bus.onSample((sample) => appendPoint(getSeries(sample.itemId), sample));
   bus.onReset((itemId) => seriesByItemId.delete(itemId));
 
-  return { getSeries };
+  return {
+    getSeries,
+    copyAllSeries: () =>
+      new Map([...seriesByItemId].map(([itemId, series]) => [itemId, copySeries(series)])),
+  };
 }

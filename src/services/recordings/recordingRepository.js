@@ -1,0 +1,110 @@
+import { splitIntoChunks } from '../../utils/collections';
+import { createObservable } from '../../utils/observable';
+
+const MAX_ROWS_PER_INSERT = 500;
+
+const SELECT_RECORDINGS = `
+  SELECT id, started_at AS startedAt, ended_at AS endedAt, duration_ms AS durationMs, sample_count AS sampleCount
+  FROM recordings`;
+
+// Each bucket is one range scan of the primary key. GROUP BY on the bucket number would sort all rows.
+const SELECT_BUCKETS = `
+  WITH RECURSIVE buckets (start_ms) AS (
+    SELECT ?3 UNION ALL SELECT start_ms + ?5 FROM buckets WHERE start_ms + ?5 <= ?4
+  )
+  SELECT (
+    SELECT json_array(min(timestamp_ms), max(timestamp_ms), min(value), max(value), max(follows_gap))
+    FROM samples
+    WHERE recording_id = ?1 AND item_key = ?2 AND timestamp_ms >= start_ms AND timestamp_ms < start_ms + ?5
+  ) AS bucket
+  FROM buckets`;
+
+/** Stores recordings and their samples. Sample timestamps count from the start of the recording. */
+export function createRecordingRepository({ database }) {
+  const state = createObservable({ revision: 0 });
+
+  async function runListedChange(sql, parameters) {
+    const result = await database.run(sql, parameters);
+    state.setState({ revision: state.getState().revision + 1 });
+    return result;
+  }
+
+  async function create({ vehicleId, startedAt }) {
+    const sql = 'INSERT INTO recordings (vehicle_id, started_at) VALUES (?, ?)';
+    return (await runListedChange(sql, [vehicleId, startedAt])).lastInsertRowId;
+  }
+
+  /** `items` are newly seen definitions with their `key`; `rows` are `[key, timestampMs, value, gapFlag]`. */
+  function append(recordingId, { items, rows, durationMs }) {
+    return database.runTransaction(async (connection) => {
+      for (const { key, ...definition } of items) {
+        await connection.runAsync('INSERT INTO recording_items VALUES (?, ?, ?)', [
+          recordingId,
+          key,
+          JSON.stringify(definition),
+        ]);
+      }
+      for (const chunk of splitIntoChunks(rows, MAX_ROWS_PER_INSERT)) {
+        const placeholders = chunk.map(() => '(?1, ?, ?, ?, ?)').join();
+        await connection.runAsync(`INSERT OR REPLACE INTO samples VALUES ${placeholders}`, [
+          recordingId,
+          ...chunk.flat(),
+        ]);
+      }
+      await connection.runAsync(
+        'UPDATE recordings SET duration_ms = ?, sample_count = sample_count + ? WHERE id = ?',
+        [durationMs, rows.length, recordingId],
+      );
+    });
+  }
+
+  /** Resolves with a recording and the definitions of its `items` as they were recorded. */
+  async function get(recordingId) {
+    const recording = await database.getFirst(`${SELECT_RECORDINGS} WHERE id = ?`, [recordingId]);
+    const rows = await database.getAll(
+      'SELECT * FROM recording_items WHERE recording_id = ? ORDER BY item_key',
+      [recordingId],
+    );
+    return {
+      ...recording,
+      items: rows.map((row) => ({ key: row.item_key, ...JSON.parse(row.definition) })),
+    };
+  }
+
+  /** Summarizes one item as `[firstMs, lastMs, min, max, gapFlag]` per non-empty time bucket. */
+  async function readBuckets(recordingId, itemKey, { startMs, endMs, bucketMs }) {
+    const rows = await database.getAll(SELECT_BUCKETS, [
+      recordingId,
+      itemKey,
+      startMs,
+      endMs,
+      bucketMs,
+    ]);
+    return rows.map(({ bucket }) => JSON.parse(bucket)).filter(([firstMs]) => firstMs !== null);
+  }
+
+  function readSamples(recordingId, itemKeys, startMs, endMs) {
+    const sql = `
+      SELECT item_key AS itemKey, timestamp_ms AS timestampMs, value FROM samples
+      WHERE recording_id = ? AND item_key IN (${itemKeys.map(() => '?')}) AND timestamp_ms >= ? AND timestamp_ms < ?
+      ORDER BY timestamp_ms`;
+    return database.getAll(sql, [recordingId, ...itemKeys, startMs, endMs]);
+  }
+
+  return {
+    state,
+    create,
+    append,
+    get,
+    readBuckets,
+    readSamples,
+    list: () =>
+      database.getAll(`${SELECT_RECORDINGS} WHERE ended_at IS NOT NULL ORDER BY started_at DESC`),
+    closeOpenRecordings: () =>
+      runListedChange(
+        'UPDATE recordings SET ended_at = started_at + duration_ms WHERE ended_at IS NULL',
+      ),
+    /** The foreign keys delete the items and samples within the same statement. */
+    remove: (recordingId) => runListedChange('DELETE FROM recordings WHERE id = ?', [recordingId]),
+  };
+}
