@@ -16,7 +16,7 @@ const appProject = {
 };
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 60_000,
   projects: [
     {
       displayName: 'logic',

@@ -1,12 +1,15 @@
 import { registerRootComponent } from 'expo';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { App } from '../src/App';
+import { LoadingState } from '../src/components/common/EmptyState';
 import { createAlarmOutput } from '../src/platform/createAlarmOutput';
 import { createAppState } from '../src/platform/createAppState';
 import { createClock } from '../src/platform/createClock';
 import { createFakePlatform } from './fakes/createFakePlatform';
 import { limitStorage } from './fakes/limitStorage';
+import { addSampleHistory } from './preview/addSampleHistory';
 import { createBrowserFiles } from './preview/browserFiles';
 import { ControlSheet } from './preview/ControlSheet';
 import { createSimulation } from './simulator/createSimulation';
@@ -23,13 +26,28 @@ const platform = {
     limitStorage(await openDatabaseAsync('glowplug-preview.db'), simulation),
 };
 
-const actions = [{ title: 'Drop the link', onPress: simulation.dropLink }];
-
 function Preview() {
+  const [isAddingHistory, setIsAddingHistory] = useState(false);
+  useEffect(() => {
+    if (isAddingHistory) addSampleHistory(platform).then(() => setIsAddingHistory(false));
+  }, [isAddingHistory]);
+
+  const actions = [
+    { title: 'Drop the link', onPress: simulation.dropLink },
+    {
+      title: 'Add sample history',
+      isBusy: isAddingHistory,
+      onPress: () => setIsAddingHistory(true),
+    },
+  ];
   return (
     <View style={StyleSheet.absoluteFill}>
       <ControlSheet simulation={simulation} actions={actions} />
-      <App platform={platform} />
+      {isAddingHistory ? (
+        <LoadingState message="Adding sample history…" />
+      ) : (
+        <App platform={platform} />
+      )}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { usePalette } from '../contexts/PaletteContext';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { EditPageScreen } from '../screens/dashboard/EditPageScreen';
+import { SnapshotsScreen } from '../screens/emissions/SnapshotsScreen';
 import { ItemSettingsScreen } from '../screens/itemSettings/ItemSettingsScreen';
 import { PlotScreen } from '../screens/PlotScreen';
 import { RecordingScreen } from '../screens/recordings/RecordingScreen';
@@ -12,6 +13,9 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
 import { TimerSetupScreen } from '../screens/timers/TimerSetupScreen';
 import { TimersScreen } from '../screens/timers/TimersScreen';
+import { FuelSetupScreen } from '../screens/trip/FuelSetupScreen';
+import { CodeHistoryScreen } from '../screens/troubleCodes/CodeHistoryScreen';
+import { TroubleCodesScreen } from '../screens/troubleCodes/TroubleCodesScreen';
 import { renderScreenLayout } from './ScreenVisibility';
 import { TabNavigator } from './TabNavigator';
 
@@ -29,6 +33,10 @@ const SCREENS = {
   Recordings: RecordingsScreen,
   Recording: RecordingScreen,
   Replay: ReplayScreen,
+  FuelSetup: FuelSetupScreen,
+  Snapshots: SnapshotsScreen,
+  TroubleCodes: TroubleCodesScreen,
+  CodeHistory: CodeHistoryScreen,
   Settings: SettingsScreen,
 };
 

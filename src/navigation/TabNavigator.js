@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { EmissionsScreen } from '../screens/emissions/EmissionsScreen';
 import { MoreScreen } from '../screens/MoreScreen';
+import { TripScreen } from '../screens/trip/TripScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 import { renderScreenLayout } from './ScreenVisibility';
 
@@ -15,6 +17,8 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} options={{ iconName: 'gauge' }} />
+      <Tab.Screen name="Trip" component={TripScreen} options={{ iconName: 'gas-station' }} />
+      <Tab.Screen name="Emissions" component={EmissionsScreen} options={{ iconName: 'leaf' }} />
       <Tab.Screen
         name="More"
         component={MoreScreen}

@@ -13,6 +13,13 @@ const LINK_GROUPS = [
       tone: 'accent',
     },
     {
+      route: 'TroubleCodes',
+      title: 'Trouble codes',
+      subtitle: 'Read, clear and share',
+      icon: 'engine',
+      tone: 'warning',
+    },
+    {
       route: 'Recordings',
       title: 'Recordings',
       subtitle: 'Replay and export',

@@ -2,6 +2,7 @@ import { createAlarmService } from './alarms/alarmService';
 import { createBluetoothScanner } from './connection/bluetoothScanner';
 import { createTelemetryServices } from './createTelemetryServices';
 import { createPeakTracker } from './dashboard/peakTracker';
+import { createEmissionsService } from './emissions/emissionsService';
 import { createExportService } from './files/exportService';
 import { createRecorder } from './recordings/recorder';
 import { createRecordingRepository } from './recordings/recordingRepository';
@@ -13,6 +14,8 @@ import { startDashboardDemand } from './telemetry/dashboardDemand';
 import { createSampleHistory } from './telemetry/sampleHistory';
 import { createTicker } from './ticker';
 import { createTimerService } from './timers/timerService';
+import { createTripService } from './trips/tripService';
+import { createTroubleCodeService } from './troubleCodes/troubleCodeService';
 
 /** Each factory receives the services above it. A service may define `start` and `dispose`. */
 const SERVICE_FACTORIES = {
@@ -28,6 +31,9 @@ const SERVICE_FACTORIES = {
   exporter: createExportService,
   recordings: createRecordingRepository,
   recorder: createRecorder,
+  emissions: createEmissionsService,
+  troubleCodes: createTroubleCodeService,
+  trips: createTripService,
 };
 
 export async function createServices(platform) {

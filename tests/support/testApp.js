@@ -24,7 +24,9 @@ export function getControl(name, role = 'button') {
 }
 
 export async function press(name, role = 'button') {
-  await act(async () => fireEvent.press(getControl(name, role)));
+  await act(async () => {
+    fireEvent.press(getControl(name, role));
+  });
   await advanceTime(100);
 }
 

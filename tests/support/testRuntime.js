@@ -23,6 +23,16 @@ export async function advanceUntil(isSatisfied, { timeoutMs = 60000, stepMs = 5 
   throw new Error(`Condition not satisfied within ${timeoutMs} ms: ${isSatisfied}`);
 }
 
+/** Advances fake time until `promise` settles, and returns it. */
+export async function advanceUntilSettled(promise) {
+  let isSettled = false;
+  Promise.allSettled([promise]).then(() => {
+    isSettled = true;
+  });
+  await advanceUntil(() => isSettled, { timeoutMs: 600000, stepMs: 20 });
+  return promise;
+}
+
 async function launchRuntime(testPlatform) {
   const { services, store } = await startRuntime(testPlatform.platform);
   const getConnectionState = services.connection.state.getState;

@@ -2,6 +2,8 @@ import { guardSocket } from '../guardSocket';
 import { createObdTransport } from './createObdTransport';
 
 const CONNECT_TIMEOUT_MS = 5000;
+/** Android first waits up to 5 s for the Wi-Fi network, and a socket destroyed then would leak. */
+const OPEN_TIMEOUT_MS = 11000;
 const LOOPBACK_HOST = /^(localhost$|127\.)/;
 
 /** `net` is react-native-tcp-socket or Node's `net` module. */
@@ -13,7 +15,7 @@ export function createTcpTransport({ net, clock, os, host, port }) {
   function connectStream({ onText, onDisconnect }) {
     return new Promise((resolve, reject) => {
       const socket = guardSocket(net.createConnection(options, handleConnect));
-      const cancelTimeout = clock.startTimeout(socket.destroy, CONNECT_TIMEOUT_MS);
+      const cancelTimeout = clock.startTimeout(socket.destroy, OPEN_TIMEOUT_MS);
 
       function handleConnect() {
         cancelTimeout();

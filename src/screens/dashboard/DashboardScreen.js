@@ -7,12 +7,14 @@ import { Screen } from '../../components/common/Screen';
 import { Column, Row } from '../../components/common/Stack';
 import { ConnectionChip } from '../../components/connection/ConnectionChip';
 import { ConnectionNotice, RateLimitNotice } from '../../components/connection/ConnectionNotice';
+import { ConnectPrompt } from '../../components/connection/ConnectPrompt';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useItemDisplays } from '../../hooks/useItems';
 import { useLayout } from '../../hooks/useLayout';
 import { selectActivePage } from '../../store/dashboardsSlice';
 import { selectVehicle } from '../../store/vehiclesSlice';
 import { AddGaugeSheet } from './AddGaugeSheet';
+import { CheckEngineIndicator } from './CheckEngineIndicator';
 import { GaugeGrid } from './GaugeGrid';
 import { Toolbar } from './Toolbar';
 import { useAddTrace } from './useAddTrace';
@@ -39,11 +41,10 @@ export function DashboardScreen({ navigation }) {
         message="Add the values that you want to watch."
       />
     ) : (
-      <EmptyState
+      <ConnectPrompt
         icon="gauge"
         title="Your gauges go here"
         message="Plug an ELM327 adapter into the port under the dash, turn the key, and connect."
-        action={{ title: 'Connect an adapter', onPress: () => navigation.navigate('Connect') }}
       />
     );
   }
@@ -59,6 +60,7 @@ export function DashboardScreen({ navigation }) {
     <Screen title="Dashboard" isTab isFullWidth right={headerControls}>
       {!isCompact && <Toolbar />}
       {hasVehicle && <ConnectionNotice purpose="see live values" />}
+      <CheckEngineIndicator />
       <RateLimitNotice />
       {renderPage()}
       <Row>

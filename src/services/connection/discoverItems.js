@@ -10,12 +10,19 @@ import { isSignalPresent, STANDARD_ITEMS } from '../telemetry/standardItems';
 const DIESEL_FUEL_TYPE = 0x04;
 
 /** Resolves with the data bytes of a Mode 01 PID from the ECU that provides it, or with null. */
-export async function readPidData(session, pid, options) {
+async function readPidData(session, pid, options) {
   const ecu = findEcuForPid(session, pid);
   if (ecu === undefined) return null;
   const messages = await readMessages(session, `01${pid}`, options);
   const message = messages.find((candidate) => candidate.ecu === ecu);
   return (message && splitPidRecords(message, [pid])?.get(pid)) ?? null;
+}
+
+/** Reads one standard item outside the scheduler. Resolves with null if it is not reported. */
+export async function readItemValue(session, itemId) {
+  const { pid, decode } = STANDARD_ITEMS.find(({ id }) => id === itemId);
+  const data = await readPidData(session, pid);
+  return data && decode(data);
 }
 
 export async function readFuelType(session) {

@@ -3,6 +3,7 @@ import { formatHex } from '../../utils/hex';
 import { readMessages } from '../adapter/readWithRetry';
 
 const RANGE_SIZE = 0x20;
+const MODE_02_RESPONSE = 0x42;
 const MODE_06_RESPONSE = 0x46;
 
 export function isRangeId(id) {
@@ -12,8 +13,10 @@ export function isRangeId(id) {
 /** Lists the IDs that a support bitmap message announces, including the next range's ID. */
 export function decodeSupportBitmap({ bytes }, protocol) {
   const [service, rangeStart] = bytes;
-  // Legacy Mode 06 has a filler byte before the bitmap.
-  const offset = service === MODE_06_RESPONSE && !protocol.isCan ? 3 : 2;
+  // The bitmap follows a frame number in Mode 02, and a filler byte in legacy Mode 06.
+  const hasExtraByte =
+    service === MODE_02_RESPONSE || (service === MODE_06_RESPONSE && !protocol.isCan);
+  const offset = hasExtraByte ? 3 : 2;
   if (bytes.length < offset + 4) return [];
   return listIndexes(RANGE_SIZE)
     .filter(

@@ -47,4 +47,5 @@ export const MIGRATIONS = [
       ) WITHOUT ROWID;
       ${defineRecordTable('timer_runs')}`,
   },
+  { version: 3, sql: ['monitor_snapshots', 'code_scans', 'trips'].map(defineRecordTable).join('') },
 ];

@@ -8,6 +8,7 @@ export function createWriteRetryQueue() {
   const state = createObservable({ hasFailedWrites: false });
   const failedWrites = new Map();
 
+  /** Resolves with whether the write succeeded. */
   async function runWrite(key, write) {
     try {
       await write();
@@ -16,6 +17,7 @@ export function createWriteRetryQueue() {
       failedWrites.set(key, write);
     }
     state.setState({ hasFailedWrites: failedWrites.size > 0 });
+    return !failedWrites.has(key);
   }
 
   return {

@@ -1,0 +1,17 @@
+export const MONITOR_NAMES = {
+  misfire: 'Misfire',
+  fuel_system: 'Fuel system',
+  components: 'Components',
+  catalyst: 'Catalyst',
+  heated_catalyst: 'Heated catalyst',
+  evaporative_system: 'Evap system',
+  secondary_air: 'Secondary air',
+  oxygen_sensor: 'Oxygen sensor',
+  oxygen_sensor_heater: 'Sensor heater',
+  egr_vvt: 'EGR or VVT',
+  nmhc_catalyst: 'Oxidation catalyst',
+  nox_aftertreatment: 'NOx treatment',
+  boost_pressure: 'Boost pressure',
+  exhaust_gas_sensor: 'Exhaust sensor',
+  pm_filter: 'Particulate filter',
+};
