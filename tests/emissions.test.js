@@ -66,11 +66,11 @@ test('opens the described codes from the Dashboard indicator', async () => {
 test('enables clearing only once the engine is off', async () => {
   const { simulation } = await openTroubleCodes();
   await press('Clear codes');
-  expect(getControl('Clear codes')).toBeDisabled();
+  expect(getControl('Clear now')).toBeDisabled();
 
   act(() => simulation.state.setState({ mode: 'engineOff' }));
   await advanceTime(500);
-  await press('Clear codes');
+  await press('Clear now');
   await advanceTime(5000);
 
   expect(screen.getByText('No trouble codes')).toBeVisible();

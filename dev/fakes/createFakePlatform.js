@@ -1,4 +1,5 @@
 import { createObservable } from '../../src/utils/observable';
+import { SIMULATOR_COMMAND_FILE } from '../simulator/commandFile';
 import { createFakeBluetooth } from './fakeBluetooth';
 import { createMemoryFiles } from './memoryFiles';
 
@@ -12,6 +13,7 @@ export function createFakePlatform({ clock, simulation }) {
     bluetooth: createFakeBluetooth({ clock, simulation }),
     createTransport: simulation.createTransport,
     files: createMemoryFiles({ simulation }),
+    presetCommandFile: SIMULATOR_COMMAND_FILE,
     appState: createObservable({ isInBackground: false }),
     alarmOutput: { playSound: doNothing, vibrate: doNothing },
     random: {

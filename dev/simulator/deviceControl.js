@@ -32,6 +32,7 @@ export function createGmHandlers({ ecuDefinition, vehicleDefinition, model, isCa
 
   function releaseControl() {
     cancelControlTimeout?.();
+    cancelControlTimeout = null;
     Object.assign(controls, {
       activeControlId: null,
       cutCylinder: null,
@@ -91,7 +92,7 @@ export function createGmHandlers({ ecuDefinition, vehicleDefinition, model, isCa
     0x22: readPid,
     0xae: controlDevice,
     [testerPresentService]() {
-      extendControl();
+      if (cancelControlTimeout) extendControl();
       return [[testerPresentService + 0x40]];
     },
   };

@@ -4,6 +4,8 @@ import { createGmHandlers } from './deviceControl';
 import { createObdHandlers } from './diagnostics';
 import { createVehicleModel } from './vehicleModel';
 
+const CLASS_2_BROADCAST_HEADER = '6CFEF1';
+
 function getAddress(moduleName, protocol) {
   const { can, class2 } = GM_MODULES[moduleName];
   if (protocol.idLength === 8) return { header: `DA${class2.ecu}F1`, ecu: `18DAF1${class2.ecu}` };
@@ -25,6 +27,10 @@ export function createSimulatedVehicle(vehicleDefinition, clock) {
   /** Returns `[{ ecu, message }]`. A null `physicalHeader` is the OBD-II broadcast. */
   function handleRequest([service, ...parameters], physicalHeader) {
     if (!model.getState().isIgnitionOn) return [];
+    if (physicalHeader === CLASS_2_BROADCAST_HEADER) {
+      ecus.forEach(({ gmHandlers }) => gmHandlers[service]?.(parameters));
+      return [];
+    }
     return ecus
       .filter(({ header }) => physicalHeader === null || physicalHeader === header)
       .flatMap(({ ecu, obdHandlers, gmHandlers }) => {

@@ -9,6 +9,8 @@ import { PlotScreen } from '../screens/PlotScreen';
 import { RecordingScreen } from '../screens/recordings/RecordingScreen';
 import { RecordingsScreen } from '../screens/recordings/RecordingsScreen';
 import { ReplayScreen } from '../screens/recordings/ReplayScreen';
+import { CommandFileScreen } from '../screens/service/CommandFileScreen';
+import { ProcedureScreen } from '../screens/service/ProcedureScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
 import { TimerSetupScreen } from '../screens/timers/TimerSetupScreen';
@@ -37,6 +39,8 @@ const SCREENS = {
   Snapshots: SnapshotsScreen,
   TroubleCodes: TroubleCodesScreen,
   CodeHistory: CodeHistoryScreen,
+  Procedure: ProcedureScreen,
+  CommandFile: CommandFileScreen,
   Settings: SettingsScreen,
 };
 

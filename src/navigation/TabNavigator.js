@@ -1,8 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSelector } from 'react-redux';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { EmissionsScreen } from '../screens/emissions/EmissionsScreen';
 import { MoreScreen } from '../screens/MoreScreen';
+import { ServiceScreen } from '../screens/service/ServiceScreen';
 import { TripScreen } from '../screens/trip/TripScreen';
+import { selectIsDuramax } from '../store/vehiclesSlice';
 import { FloatingTabBar } from './FloatingTabBar';
 import { renderScreenLayout } from './ScreenVisibility';
 
@@ -10,6 +13,7 @@ const Tab = createBottomTabNavigator();
 const renderTabBar = (props) => <FloatingTabBar {...props} />;
 
 export function TabNavigator() {
+  const isDuramax = useSelector(selectIsDuramax);
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
@@ -19,6 +23,9 @@ export function TabNavigator() {
       <Tab.Screen name="Dashboard" component={DashboardScreen} options={{ iconName: 'gauge' }} />
       <Tab.Screen name="Trip" component={TripScreen} options={{ iconName: 'gas-station' }} />
       <Tab.Screen name="Emissions" component={EmissionsScreen} options={{ iconName: 'leaf' }} />
+      {isDuramax && (
+        <Tab.Screen name="Service" component={ServiceScreen} options={{ iconName: 'wrench' }} />
+      )}
       <Tab.Screen
         name="More"
         component={MoreScreen}

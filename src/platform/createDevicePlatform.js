@@ -43,6 +43,7 @@ export function createDevicePlatform() {
     bluetooth,
     createTransport,
     files: createFiles(),
+    presetCommandFile: null,
     appState: createAppState(),
     alarmOutput: createAlarmOutput(os),
     random: { createUuid: randomUUID, getRandomValues },

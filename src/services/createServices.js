@@ -1,9 +1,11 @@
 import { createAlarmService } from './alarms/alarmService';
+import { startKeepAwake } from './background/keepAwake';
 import { createBluetoothScanner } from './connection/bluetoothScanner';
 import { createTelemetryServices } from './createTelemetryServices';
 import { createPeakTracker } from './dashboard/peakTracker';
 import { createEmissionsService } from './emissions/emissionsService';
 import { createExportService } from './files/exportService';
+import { createProcedureRunner } from './procedures/procedureRunner';
 import { createRecorder } from './recordings/recorder';
 import { createRecordingRepository } from './recordings/recordingRepository';
 import { createStatisticsService } from './statistics/statisticsService';
@@ -34,6 +36,7 @@ const SERVICE_FACTORIES = {
   emissions: createEmissionsService,
   troubleCodes: createTroubleCodeService,
   trips: createTripService,
+  procedures: createProcedureRunner,
 };
 
 export async function createServices(platform) {
@@ -42,9 +45,7 @@ export async function createServices(platform) {
     services[name] = createService(services);
   }
   startDashboardDemand(services);
-  services.connection.state.subscribeToKeys(['session'], ({ session }) =>
-    platform.setKeepAwake(session !== null),
-  );
+  startKeepAwake(services);
   return services;
 }
 

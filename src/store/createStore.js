@@ -2,11 +2,18 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { getStoredState, persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import { adaptersSlice } from './adaptersSlice';
+import { commandFileSlice } from './commandFileSlice';
 import { dashboardsSlice } from './dashboardsSlice';
 import { settingsSlice } from './settingsSlice';
 import { vehiclesSlice } from './vehiclesSlice';
 
-const rootReducer = combineSlices(settingsSlice, adaptersSlice, vehiclesSlice, dashboardsSlice);
+const rootReducer = combineSlices(
+  settingsSlice,
+  adaptersSlice,
+  vehiclesSlice,
+  dashboardsSlice,
+  commandFileSlice,
+);
 
 /** Creates the store from `storage`. Rejects if the stored state cannot be read. */
 export async function createStore(storage) {

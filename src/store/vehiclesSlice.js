@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { NO_VEHICLE_ID } from '../constants/defaultSettings';
+import { isDuramax } from '../constants/engineProfiles';
 import { createVehicle, isSameVehicle } from '../services/connection/vehicle';
 
 export const vehiclesSlice = createSlice({
@@ -31,3 +32,4 @@ export const { activateVehicle, updateVehicle, setEngineProfile } = vehiclesSlic
 export const selectVehicleId = (state) => state.vehicles.activeId;
 /** Selects the connected or most recently connected vehicle, or null. */
 export const selectVehicle = (state) => state.vehicles.byId[state.vehicles.activeId] ?? null;
+export const selectIsDuramax = (state) => isDuramax(selectVehicle(state));

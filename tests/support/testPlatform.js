@@ -22,6 +22,7 @@ export async function createTestPlatform({
   vehicle = VEHICLES.lmm,
   mode,
   isClone,
+  platformOverrides,
   replies = {},
   ...transportOptions
 } = {}) {
@@ -45,13 +46,23 @@ export async function createTestPlatform({
     alarmOutput: { playSound: jest.fn(), vibrate: jest.fn() },
     setKeepAwake: jest.fn(),
     openDatabase: async () => limitStorage(database, simulation),
+    ...platformOverrides,
   };
+
+  function setPickedFile(text) {
+    platform.files.pickFile = async () => ({
+      name: 'picked file',
+      byteCount: text.length,
+      readText: async () => text,
+    });
+  }
   return {
     platform,
     simulation,
     database,
     commands,
     replies,
+    setPickedFile,
     setVehicleState: simulation.getModel().setOverrides,
   };
 }

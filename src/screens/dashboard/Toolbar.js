@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
 import { IconTile } from '../../components/common/Icon';
 import { Row } from '../../components/common/Stack';
@@ -7,11 +8,13 @@ import { Touchable } from '../../components/common/Touchable';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { useRecorder } from '../../hooks/useRecorder';
+import { selectIsDuramax } from '../../store/vehiclesSlice';
 
 const TOOLS = [
   { route: 'Plot', title: 'Plot', icon: 'chart-line' },
   { route: 'Timers', title: 'Timers', icon: 'timer-outline' },
   { route: 'Statistics', title: 'Stats', icon: 'chart-histogram' },
+  { route: 'Service', title: 'Service', icon: 'wrench' },
 ];
 
 function ToolButton({ title, label = title, icon, tone, isActive, onPress }) {
@@ -55,9 +58,11 @@ function RecordButton() {
 
 export function Toolbar() {
   const navigation = useNavigation();
+  const isDuramax = useSelector(selectIsDuramax);
+  const tools = TOOLS.filter(({ route }) => isDuramax || route !== 'Service');
   return (
     <Row isSpread gap={2} style={styles.toolbar}>
-      {TOOLS.map(({ route, ...tool }) => (
+      {tools.map(({ route, ...tool }) => (
         <ToolButton key={route} onPress={() => navigation.navigate(route)} {...tool} />
       ))}
       <RecordButton />

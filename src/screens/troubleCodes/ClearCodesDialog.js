@@ -22,7 +22,7 @@ export function ClearCodesDialog(props) {
     <ConfirmDialog
       title="Clear the codes?"
       message="This also resets the readiness monitors, so the vehicle can fail an inspection until it has been driven for days. It repairs nothing. The scan is saved to your history first."
-      confirmTitle="Clear codes"
+      confirmTitle="Clear now"
       isConfirmDisabled={results.includes(false)}
       {...props}
     >

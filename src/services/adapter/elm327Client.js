@@ -1,4 +1,5 @@
 import { formatHex } from '../../utils/hex';
+import { createEmitter } from '../../utils/observable';
 import { createTaskQueue } from '../../utils/taskQueue';
 import { listSettingChanges } from './adapterSettings';
 import { LinkError, LinkErrorCode } from './LinkError';
@@ -28,9 +29,11 @@ export function isReadRequest(request) {
  * - `timeoutMs`: overrides the configured request timeout.
  * - `isUrgent`: runs ahead of every queued request.
  * - `canSend`: called immediately before the write; false resolves with status NOT_SENT.
+ * - `onSend`: called as the request is written.
  */
 export function createElm327Client({ channel, format, initialSettings }) {
   const queue = createTaskQueue();
+  const unrelatedMessages = createEmitter();
   const currentSettings = { ...initialSettings };
   let endError = null;
   let resolveEnded;
@@ -87,17 +90,20 @@ export function createElm327Client({ channel, format, initialSettings }) {
     return ReplyStatus.OK;
   }
 
-  async function sendRequest(request, { settings, responseCount, timeoutMs, canSend }) {
+  async function sendRequest(request, { settings, responseCount, timeoutMs, canSend, onSend }) {
+    if (canSend?.() === false) return createStatusReply(ReplyStatus.NOT_SENT);
     const settingsStatus = await applySettings(settings);
     if (settingsStatus !== ReplyStatus.OK) return createStatusReply(settingsStatus);
     if (canSend?.() === false) return createStatusReply(ReplyStatus.NOT_SENT);
 
     const hasCount = responseCount > 0 && responseCount <= MAX_RESPONSE_COUNT;
     const command = hasCount ? request + formatHex(responseCount, 1) : request;
+    onSend?.();
     const text = await channel.exchange(command, timeoutMs);
     if (text === null) return createStatusReply(ReplyStatus.TIMEOUT);
     const reply = parseReply(text, command, format);
     checkStatus(reply.status);
+    reply.unrelatedMessages.forEach((message) => unrelatedMessages.emit(message));
     return reply;
   }
 
@@ -123,6 +129,8 @@ export function createElm327Client({ channel, format, initialSettings }) {
     },
     /** Resolves with the voltage at the connector, or null. */
     readVoltage: () => enqueue(requestVoltage),
+    /** Reports intact messages that answer no current request, such as unsolicited ones. */
+    onUnrelatedMessage: unrelatedMessages.subscribe,
     /** Ends the session with a LinkError. */
     end,
     /** Resolves with the LinkError that ended the session. */

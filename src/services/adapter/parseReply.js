@@ -23,7 +23,7 @@ export function splitLines(text) {
 }
 
 export function createStatusReply(status) {
-  return { status, messages: [], refusals: [], frameCount: 0 };
+  return { status, messages: [], refusals: [], unrelatedMessages: [], frameCount: 0 };
 }
 
 /** Returns the bytes of a positive response that follow its service ID and repeated parameters. */
@@ -38,7 +38,8 @@ function isPositiveResponse([service, ...parameters], { bytes }) {
   return echo.every((byte, index) => bytes[index + 1] === byte);
 }
 
-function listRefusals([service], messages, protocol) {
+/** Lists the negative responses to the service of `request` (its bytes) as `{ ecu, code }`. */
+export function listRefusals([service], messages, protocol) {
   return messages
     .filter(
       ({ bytes }) => bytes[0] === NEGATIVE_RESPONSE_ID && bytes[1] === service && bytes.length > 2,
@@ -81,7 +82,7 @@ function getTextStatus(lines) {
 }
 
 /**
- * Parses the reply to an OBD request into `{ status, messages, refusals, frameCount }`.
+ * Parses an OBD reply into `{ status, messages, refusals, unrelatedMessages, frameCount }`.
  *
  * `command` is the line that was sent, including any response count digit. `format` is
  * `{ protocol, hasHeaders, allowsPadding }`. `messages` holds the positive responses to this request
@@ -101,10 +102,13 @@ export function parseReply(text, command, format) {
   // A refusal carries no value, so it still counts beside a damaged line.
   const intactMessages = allMessages ?? lines.flatMap((line) => parseFrames([line], format) ?? []);
   const refusals = listRefusals(request, intactMessages, format.protocol);
-  if (messages.length === 0 && refusals.length === 0)
-    return createStatusReply(ReplyStatus.MALFORMED);
-  const status = messages.length > 0 ? ReplyStatus.OK : ReplyStatus.NEGATIVE_RESPONSE;
-  return { status, messages, refusals, frameCount: lines.length };
+  const unrelatedMessages = (allMessages ?? []).filter(
+    (message) =>
+      !messages.includes(message) && listRefusals(request, [message], format.protocol).length === 0,
+  );
+  const failureStatus = refusals.length > 0 ? ReplyStatus.NEGATIVE_RESPONSE : ReplyStatus.MALFORMED;
+  const status = messages.length > 0 ? ReplyStatus.OK : failureStatus;
+  return { status, messages, refusals, unrelatedMessages, frameCount: lines.length };
 }
 
 /** Parses the reply to ATRV. Returns volts, or null. */

@@ -23,6 +23,7 @@ async function findFirstPassing(candidates, probe) {
 /**
  * Tests which speed techniques work with this adapter and vehicle. Resolves with:
  * - `hasPhysicalAddressing`: requests can be sent to one ECU.
+ * - `engineHeader`: the fastest header that reaches the engine.
  * - `timingLevels`: usable timings, fastest first.
  * - `maxPidCount`: PIDs per Mode 01 request.
  * - `responseCountUnit`: what the count digit counts (`frame` or `message`), or null.
@@ -80,6 +81,7 @@ export async function probeCapabilities({ client, protocol, timing, pidsByEcu, e
 
   return {
     hasPhysicalAddressing,
+    engineHeader: header,
     timingLevels: allLevels.slice(allLevels.indexOf(fastestTiming)),
     maxPidCount,
     responseCountUnit: await probeResponseCountUnit(),

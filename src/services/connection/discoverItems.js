@@ -63,9 +63,12 @@ export async function discoverStandardItems(session) {
 export async function discoverDuramaxItems(session) {
   const responseCount = session.capabilities.responseCountUnit ? 1 : 0;
   const itemIds = [];
-  for (const { id, request, header, decode } of listDuramaxItems(session.protocol.id)) {
+  for (const { id, request, header, decode, validValues } of listDuramaxItems(
+    session.protocol.id,
+  )) {
     const reply = await readWithRetry(session, request, { settings: { header }, responseCount });
-    if (reply?.messages.some((message) => Number.isFinite(decode(getPayload(message)))))
+    const values = reply?.messages.map((message) => decode(getPayload(message))) ?? [];
+    if (values.some((value) => validValues?.includes(value) ?? Number.isFinite(value)))
       itemIds.push(id);
   }
   return itemIds;

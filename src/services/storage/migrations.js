@@ -48,4 +48,5 @@ export const MIGRATIONS = [
       ${defineRecordTable('timer_runs')}`,
   },
   { version: 3, sql: ['monitor_snapshots', 'code_scans', 'trips'].map(defineRecordTable).join('') },
+  { version: 4, sql: defineRecordTable('procedure_runs') },
 ];

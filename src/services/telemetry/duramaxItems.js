@@ -8,7 +8,7 @@ export function listDuramaxItems(protocolId) {
   if (!bus) return [];
   return definitions.map((definition) => {
     // Class 2 modules refuse a Mode 22 request without the trailing "send once" byte.
-    const needsSuffix = bus === 'class2' && definition.request.startsWith('22');
+    const needsSuffix = bus === 'class2';
     return {
       ...definition,
       ...GM_MODULES[definition.module][bus],
