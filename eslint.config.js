@@ -1,5 +1,6 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const html = require('eslint-plugin-html');
 const globals = require('globals');
 
 /** Directories of src/, from the lowest layer to the highest. None imports a later one. */
@@ -44,6 +45,7 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  { files: ['**/*.html'], plugins: { html }, languageOptions: { globals: globals.browser } },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
     files: ['**/*.config.js', '.ci/**', 'plugins/**', 'e2e/**', 'dev/{cli,bench,relay}/**'],

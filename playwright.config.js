@@ -31,6 +31,10 @@ module.exports = defineConfig({
     },
   },
   webServer: [
-    { command: 'npx sirv dist/web --host 127.0.0.1 --port 4173 --quiet', url: PREVIEW_URL },
+    {
+      command:
+        'node -r esbuild-register dev/relay/runWithRelay.js npx sirv dist/web --host 127.0.0.1 --port 4173 --quiet',
+      url: PREVIEW_URL,
+    },
   ],
 });

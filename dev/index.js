@@ -7,11 +7,14 @@ import { LoadingState } from '../src/components/common/EmptyState';
 import { createAlarmOutput } from '../src/platform/createAlarmOutput';
 import { createAppState } from '../src/platform/createAppState';
 import { createClock } from '../src/platform/createClock';
+import { loadLivePageHtml } from '../src/platform/loadLivePageHtml';
 import { createFakePlatform } from './fakes/createFakePlatform';
 import { limitStorage } from './fakes/limitStorage';
 import { addSampleHistory } from './preview/addSampleHistory';
 import { createBrowserFiles } from './preview/browserFiles';
 import { ControlSheet } from './preview/ControlSheet';
+import { LivePageFrame } from './preview/LivePageFrame';
+import { relayNet } from './preview/relayNet';
 import { createSimulation } from './simulator/createSimulation';
 
 const clock = createClock();
@@ -19,6 +22,9 @@ const simulation = createSimulation({ clock, mode: 'drive', transportOptions: { 
 
 const platform = {
   ...createFakePlatform({ clock, simulation }),
+  net: relayNet,
+  loadLivePageHtml: () => loadLivePageHtml(async (uri) => (await fetch(uri)).text()),
+  LivePageView: LivePageFrame,
   files: createBrowserFiles(simulation),
   appState: createAppState(),
   alarmOutput: createAlarmOutput('web'),

@@ -1,6 +1,8 @@
 import { createObservable } from '../../src/utils/observable';
+import { createFakeEegSource } from '../FakeEegSource';
 import { SIMULATOR_COMMAND_FILE } from '../simulator/commandFile';
 import { createFakeBluetooth } from './fakeBluetooth';
+import { createFakeLocation, createFakeMotion } from './fakeSensors';
 import { createMemoryFiles } from './memoryFiles';
 
 const doNothing = () => {};
@@ -12,6 +14,11 @@ export function createFakePlatform({ clock, simulation }) {
     clock,
     bluetooth: createFakeBluetooth({ clock, simulation }),
     createTransport: simulation.createTransport,
+    createEegSource: () => createFakeEegSource({ clock, simulation }),
+    location: createFakeLocation({ clock, simulation }),
+    motion: createFakeMotion({ clock, simulation }),
+    foregroundService: { show: doNothing, stop: doNothing },
+    getIpAddress: async () => (simulation.state.getState().hasNetwork ? '127.0.0.1' : '0.0.0.0'),
     files: createMemoryFiles({ simulation }),
     presetCommandFile: SIMULATOR_COMMAND_FILE,
     appState: createObservable({ isInBackground: false }),

@@ -4,6 +4,7 @@ const STEP_SECONDS = 0.02;
 const MAX_CATCH_UP_MS = 600000;
 const RPM_PER_KMH_BY_GEAR = [77, 45, 35, 25, 17.7, 15.2];
 const BAROMETRIC_KPA = 99;
+const KMH_PER_S_PER_G = 35.3;
 
 /** Moves `value` toward `target` with a first-order lag. */
 function applyLag(value, target, timeConstantSeconds) {
@@ -13,7 +14,9 @@ function applyLag(value, target, timeConstantSeconds) {
 function stepDrivetrain(state, { throttle, brake }, { idleRpm, shiftRpm }) {
   const driveKmhPerS = throttle * Math.min(15, 980 / Math.max(state.speedKmh, 1));
   const dragKmhPerS = 0.4 + 0.00013 * state.speedKmh ** 2 + brake * 25;
-  state.speedKmh = Math.max(0, state.speedKmh + (driveKmhPerS - dragKmhPerS) * STEP_SECONDS);
+  const speedKmh = Math.max(0, state.speedKmh + (driveKmhPerS - dragKmhPerS) * STEP_SECONDS);
+  state.accelerationG = (speedKmh - state.speedKmh) / STEP_SECONDS / KMH_PER_S_PER_G;
+  state.speedKmh = speedKmh;
 
   const gearRpm = state.speedKmh * RPM_PER_KMH_BY_GEAR[state.gear - 1];
   if (gearRpm > 1900 + throttle * (shiftRpm - 1900) && state.gear < RPM_PER_KMH_BY_GEAR.length)
@@ -34,6 +37,7 @@ export function createVehicleModel({ isDiesel, idleRpm, weakCylinder }, clock) {
     isEngineRunning: true,
     isInPark: true,
     speedKmh: 0,
+    accelerationG: 0,
     gear: 1,
     engineRpm: idleRpm,
     slipRpm: 0,

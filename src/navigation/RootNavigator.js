@@ -4,11 +4,13 @@ import { usePalette } from '../contexts/PaletteContext';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { EditPageScreen } from '../screens/dashboard/EditPageScreen';
 import { SnapshotsScreen } from '../screens/emissions/SnapshotsScreen';
+import { HeadsetScreen } from '../screens/HeadsetScreen';
 import { ItemSettingsScreen } from '../screens/itemSettings/ItemSettingsScreen';
 import { PlotScreen } from '../screens/PlotScreen';
 import { RecordingScreen } from '../screens/recordings/RecordingScreen';
 import { RecordingsScreen } from '../screens/recordings/RecordingsScreen';
 import { ReplayScreen } from '../screens/recordings/ReplayScreen';
+import { SensorsScreen } from '../screens/sensors/SensorsScreen';
 import { CommandFileScreen } from '../screens/service/CommandFileScreen';
 import { ProcedureScreen } from '../screens/service/ProcedureScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -18,6 +20,7 @@ import { TimersScreen } from '../screens/timers/TimersScreen';
 import { FuelSetupScreen } from '../screens/trip/FuelSetupScreen';
 import { CodeHistoryScreen } from '../screens/troubleCodes/CodeHistoryScreen';
 import { TroubleCodesScreen } from '../screens/troubleCodes/TroubleCodesScreen';
+import { WebViewScreen } from '../screens/WebViewScreen';
 import { renderScreenLayout } from './ScreenVisibility';
 import { TabNavigator } from './TabNavigator';
 
@@ -41,6 +44,9 @@ const SCREENS = {
   CodeHistory: CodeHistoryScreen,
   Procedure: ProcedureScreen,
   CommandFile: CommandFileScreen,
+  WebView: WebViewScreen,
+  Sensors: SensorsScreen,
+  Headset: HeadsetScreen,
   Settings: SettingsScreen,
 };
 

@@ -29,6 +29,29 @@ const LINK_GROUPS = [
   ],
   [
     {
+      route: 'Sensors',
+      title: 'GPS & Motion',
+      subtitle: 'Compass and g-forces',
+      icon: 'compass',
+      tone: 'success',
+    },
+    {
+      route: 'Headset',
+      title: 'Headset',
+      subtitle: 'Attention and meditation',
+      icon: 'head-lightbulb',
+      tone: 'purple',
+    },
+    {
+      route: 'WebView',
+      title: 'Web View',
+      subtitle: 'Gauges in a browser',
+      icon: 'web',
+      tone: 'accent',
+    },
+  ],
+  [
+    {
       route: 'Settings',
       title: 'Settings',
       subtitle: 'Units and timeouts',

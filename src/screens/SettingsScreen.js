@@ -8,6 +8,7 @@ import { Logo } from '../components/common/Logo';
 import { Screen } from '../components/common/Screen';
 import { SectionHeader } from '../components/common/SectionHeader';
 import { SegmentedControl } from '../components/common/SegmentedControl';
+import { SwitchRow } from '../components/common/SwitchRow';
 import { selectSettings, updateSettings } from '../store/settingsSlice';
 
 const UNIT_SYSTEMS = [
@@ -59,6 +60,16 @@ export function SettingsScreen() {
             {...rowProps}
           />
         ))}
+      </ListCard>
+
+      <SectionHeader title="Web View" />
+      <ListCard>
+        <SwitchRow
+          title="Live page on at launch"
+          subtitle="With a new access code each time"
+          isOn={settings.isLivePageOnAtLaunch}
+          onChange={(isLivePageOnAtLaunch) => applySettings({ isLivePageOnAtLaunch })}
+        />
       </ListCard>
 
       <SectionHeader title="About" />

@@ -1,13 +1,18 @@
 import { createAlarmService } from './alarms/alarmService';
+import { startForegroundServiceControl } from './background/foregroundService';
 import { startKeepAwake } from './background/keepAwake';
 import { createBluetoothScanner } from './connection/bluetoothScanner';
 import { createTelemetryServices } from './createTelemetryServices';
 import { createPeakTracker } from './dashboard/peakTracker';
 import { createEmissionsService } from './emissions/emissionsService';
 import { createExportService } from './files/exportService';
+import { createHeadsetService } from './headset/headsetService';
+import { createLivePageService } from './livePage/livePageService';
 import { createProcedureRunner } from './procedures/procedureRunner';
 import { createRecorder } from './recordings/recorder';
 import { createRecordingRepository } from './recordings/recordingRepository';
+import { createLocationService } from './sensors/locationService';
+import { createMotionService } from './sensors/motionService';
 import { createStatisticsService } from './statistics/statisticsService';
 import { openDatabase } from './storage/database';
 import { createSettingsRepository } from './storage/settingsRepository';
@@ -37,6 +42,10 @@ const SERVICE_FACTORIES = {
   troubleCodes: createTroubleCodeService,
   trips: createTripService,
   procedures: createProcedureRunner,
+  livePage: createLivePageService,
+  location: createLocationService,
+  motion: createMotionService,
+  headset: createHeadsetService,
 };
 
 export async function createServices(platform) {
@@ -46,6 +55,7 @@ export async function createServices(platform) {
   }
   startDashboardDemand(services);
   startKeepAwake(services);
+  startForegroundServiceControl(services);
   return services;
 }
 

@@ -7,7 +7,7 @@ import {
   selectItemConfigs,
   selectTraceItemIds,
 } from './dashboardsSlice';
-import { selectSettings } from './settingsSlice';
+import { selectSettings, updateSettings } from './settingsSlice';
 import { activateVehicle, selectVehicle, selectVehicleId, updateVehicle } from './vehiclesSlice';
 
 function selectConfiguration(state) {
@@ -22,13 +22,14 @@ function selectConfiguration(state) {
   };
 }
 
-/** Pushes the configuration into the services, and stores what a connection discovers. */
+/** Pushes the configuration into the services, and stores what they discover. */
 export function connectStoreToServices({ dispatch, getState, subscribe }, services) {
-  const { platform, configuration, connection, catalog } = services;
+  const { platform, configuration, connection, catalog, motion } = services;
   const pushConfiguration = () => configuration.setState(selectConfiguration(getState()));
   subscribe(pushConfiguration);
   pushConfiguration();
 
+  motion.onCalibrated((motionCalibration) => dispatch(updateSettings({ motionCalibration })));
   connection.onVehicleIdentified(({ adapter, identity }) => {
     const epochMs = platform.clock.getEpochMs();
     dispatch(saveAdapter({ ...adapter, lastUsedAt: epochMs }));

@@ -4,6 +4,7 @@ import { openMemoryDatabase } from '../../dev/fakes/openMemoryDatabase';
 import { createSimulation } from '../../dev/simulator/createSimulation';
 import { VEHICLES } from '../../dev/simulator/vehicles';
 import { createClock } from '../../src/platform/createClock';
+import { createLoopbackNet, readLivePageHtml } from './loopback';
 
 export const TEST_START_DATE = new Date(2027, 0, 8, 12);
 
@@ -45,6 +46,9 @@ export async function createTestPlatform({
     ...createFakePlatform({ clock, simulation }),
     alarmOutput: { playSound: jest.fn(), vibrate: jest.fn() },
     setKeepAwake: jest.fn(),
+    net: createLoopbackNet(),
+    loadLivePageHtml: readLivePageHtml,
+    LivePageView: () => null,
     openDatabase: async () => limitStorage(database, simulation),
     ...platformOverrides,
   };

@@ -5,7 +5,7 @@ import { useReadout } from '../items/ValueText';
 import { DialFace } from './DialFace';
 import { DIAL_HEIGHT_RATIO } from './dialGeometry';
 import { DialIndicator } from './DialIndicator';
-import { fitFontSize } from './gaugeLabels';
+import { fitFontSize } from '../../utils/gaugeLabels';
 
 function DialReadout({ display, size, isAlarmActive }) {
   const { text, state } = useReadout(display);

@@ -4,7 +4,7 @@ import { Svg, Text } from 'react-native-svg';
 import { usePalette } from '../../contexts/PaletteContext';
 import { computeFraction } from '../../utils/scales';
 import { Column } from '../common/Stack';
-import { listTickLabels } from './gaugeLabels';
+import { listTickLabels } from '../../utils/gaugeLabels';
 import { GaugeReadout } from './GaugeReadout';
 import { useGaugeFraction, usePeakFraction } from './useGaugeFraction';
 

@@ -10,7 +10,7 @@ import {
   getDialGeometry,
   getPolarPoint,
 } from './dialGeometry';
-import { listTickLabels } from './gaugeLabels';
+import { listTickLabels } from '../../utils/gaugeLabels';
 
 const MIN_LARGE_SIZE = 180;
 

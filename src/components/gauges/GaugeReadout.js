@@ -1,5 +1,5 @@
 import { useReadout, ValueText } from '../items/ValueText';
-import { fitFontSize } from './gaugeLabels';
+import { fitFontSize } from '../../utils/gaugeLabels';
 
 const MAX_FONT_SIZE = 30;
 const UNIT_CHARACTER_WIDTH = 7.5;

@@ -18,10 +18,10 @@ export function useGaugeFraction({ item, unit, axis }) {
   useEffect(() => {
     if (!isVisible) return undefined;
     const getFraction = (value) => computeFraction(convertFromBase(value, unit), axis);
-    const { value: initialValue } = bus.getReading(item.id);
+    const { value: initialValue = 0 } = bus.getReading(item.id);
     let previous = {
       timestampMs: 0,
-      target: initialValue === undefined ? 0 : getFraction(initialValue),
+      target: getFraction(initialValue),
     };
     fraction.set(previous.target);
 

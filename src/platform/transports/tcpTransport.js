@@ -1,4 +1,4 @@
-import { guardSocket } from '../guardSocket';
+import { guardSocket } from '../../utils/guardSocket';
 import { createObdTransport } from './createObdTransport';
 
 const CONNECT_TIMEOUT_MS = 5000;

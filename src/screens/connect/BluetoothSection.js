@@ -20,6 +20,7 @@ const PAIRING_ADVICE = {
 
 function listNewDevices(devices, savedAdapters) {
   return devices
+    .filter(({ isHeadset }) => !isHeadset)
     .filter((device) => !savedAdapters.some(({ address }) => address === device.address))
     .sort(
       (first, second) =>
@@ -66,11 +67,11 @@ export function BluetoothSection({ savedAdapters }) {
             }
           />
         ))}
-        {newDevices.map((device) => (
+        {newDevices.map(({ address, name, radio }) => (
           <AdapterRow
-            key={device.address}
-            adapter={{ ...device, kind: 'bt' }}
-            subtitle={device.radio === 'classic' ? 'Paired' : 'Nearby'}
+            key={address}
+            adapter={{ kind: 'bt', address, name, radio }}
+            subtitle={radio === 'classic' ? 'Paired' : 'Nearby'}
           />
         ))}
         {isEmpty && (

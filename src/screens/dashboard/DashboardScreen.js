@@ -15,6 +15,7 @@ import { selectActivePage } from '../../store/dashboardsSlice';
 import { selectVehicle } from '../../store/vehiclesSlice';
 import { AddGaugeSheet } from './AddGaugeSheet';
 import { CheckEngineIndicator } from './CheckEngineIndicator';
+import { ForegroundAdvice } from './ForegroundAdvice';
 import { GaugeGrid } from './GaugeGrid';
 import { Toolbar } from './Toolbar';
 import { useAddTrace } from './useAddTrace';
@@ -61,6 +62,7 @@ export function DashboardScreen({ navigation }) {
       {!isCompact && <Toolbar />}
       {hasVehicle && <ConnectionNotice purpose="see live values" />}
       <CheckEngineIndicator />
+      <ForegroundAdvice />
       <RateLimitNotice />
       {renderPage()}
       <Row>

@@ -15,6 +15,7 @@ const TOOLS = [
   { route: 'Timers', title: 'Timers', icon: 'timer-outline' },
   { route: 'Statistics', title: 'Stats', icon: 'chart-histogram' },
   { route: 'Service', title: 'Service', icon: 'wrench' },
+  { route: 'WebView', title: 'Web View', icon: 'web' },
 ];
 
 function ToolButton({ title, label = title, icon, tone, isActive, onPress }) {

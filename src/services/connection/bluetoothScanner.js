@@ -2,6 +2,7 @@ import { createObservable } from '../../utils/observable';
 import { LinkErrorCode } from '../adapter/LinkError';
 
 const SCAN_DURATION_MS = 12000;
+const HEADSET_NAME = /mindwave/i;
 
 /** Finds Bluetooth devices. `status` is `idle`, `scanning`, `finished`, `failed`, `denied` or `off`. */
 export function createBluetoothScanner({ platform: { bluetooth, clock }, connection }) {
@@ -10,8 +11,11 @@ export function createBluetoothScanner({ platform: { bluetooth, clock }, connect
 
   function addDevice(device) {
     const { devices } = state.getState();
-    if (!devices.some(({ address }) => address === device.address))
-      state.setState({ devices: [...devices, device] });
+    const isHeadset = HEADSET_NAME.test(device.name);
+    // A headset also has a Classic radio, which the app does not use.
+    const isUsable = !isHeadset || device.radio === 'ble';
+    if (!isUsable || devices.some(({ address }) => address === device.address)) return;
+    state.setState({ devices: [...devices, { ...device, isHeadset }] });
   }
 
   function endScan(status) {

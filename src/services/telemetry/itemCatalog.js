@@ -45,17 +45,18 @@ function listBundledItems(vehicle, hasHeadset) {
   const polledIds = new Set(listPolledIds(vehicle));
   const computedItems = vehicle ? selectComputedItems(polledIds, vehicle) : {};
 
-  function isAvailable(item) {
-    if (isVehicleItem(item)) return polledIds.has(item.id) || item.id in computedItems;
-    return item.source !== 'eeg' || hasHeadset;
-  }
+  const isAvailable = (item) =>
+    !isVehicleItem(item) || polledIds.has(item.id) || item.id in computedItems;
+  const visibleAppItems = appItems.filter(({ source }) => source !== 'eeg' || hasHeadset);
 
-  return [...appItems, ...listDuramaxItems(vehicle?.protocol), ...STANDARD_ITEMS].map((item) => ({
-    ...item,
-    ...(vehicle?.fuelType === 'diesel' && item.dieselRange),
-    ...computedItems[item.id],
-    isAvailable: isAvailable(item),
-  }));
+  return [...visibleAppItems, ...listDuramaxItems(vehicle?.protocol), ...STANDARD_ITEMS].map(
+    (item) => ({
+      ...item,
+      ...(vehicle?.fuelType === 'diesel' && item.dieselRange),
+      ...computedItems[item.id],
+      isAvailable: isAvailable(item),
+    }),
+  );
 }
 
 function buildCatalog({ vehicle, settings }) {

@@ -1,5 +1,5 @@
-import { formatSignificant } from '../../utils/formatting';
-import { computeFraction } from '../../utils/scales';
+import { formatSignificant } from './formatting';
+import { computeFraction } from './scales';
 
 const DIGIT_WIDTH_RATIO = 0.6;
 

@@ -1,0 +1,3 @@
+export function getRelayPort(previewPort) {
+  return Number(previewPort) + 300;
+}
