@@ -40,12 +40,27 @@ test('reports a failed settings write until a retry succeeds', async () => {
 });
 
 test('shows a recovery screen after a render error', async () => {
-  const { platform } = await createTestPlatform();
+  const server = {
+    on: () => {},
+    listen: (_options, onListening) => onListening(),
+    address: () => ({ port: 1 }),
+    close: () => {},
+  };
+  const LivePageView = () => {
+    throw new Error('Render failure');
+  };
+  await launchApp({
+    platformOverrides: {
+      LivePageView,
+      net: { createServer: () => server },
+      loadLivePageHtml: () => ({}),
+    },
+  });
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  // Only the navigator reads the app state while rendering.
-  jest.spyOn(platform.appState, 'getState').mockReturnValue(null);
+  await press('Back');
+  await press('Web View');
 
-  await renderApp(platform);
+  await press('Serve the live page', 'switch');
 
   expect(screen.getByText('This screen ran into a problem')).toBeVisible();
   consoleError.mockRestore();

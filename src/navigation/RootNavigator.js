@@ -2,6 +2,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { usePalette } from '../contexts/PaletteContext';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
+import { CustomItemScreen } from '../screens/customItems/CustomItemScreen';
+import { CustomItemsScreen } from '../screens/customItems/CustomItemsScreen';
+import { AddPageScreen } from '../screens/dashboard/AddPageScreen';
 import { EditPageScreen } from '../screens/dashboard/EditPageScreen';
 import { SnapshotsScreen } from '../screens/emissions/SnapshotsScreen';
 import { HeadsetScreen } from '../screens/HeadsetScreen';
@@ -29,6 +32,7 @@ const Stack = createNativeStackNavigator();
 const SCREENS = {
   Tabs: TabNavigator,
   Connect: ConnectScreen,
+  AddPage: AddPageScreen,
   EditPage: EditPageScreen,
   ItemSettings: ItemSettingsScreen,
   Plot: PlotScreen,
@@ -47,6 +51,8 @@ const SCREENS = {
   WebView: WebViewScreen,
   Sensors: SensorsScreen,
   Headset: HeadsetScreen,
+  CustomItems: CustomItemsScreen,
+  CustomItem: CustomItemScreen,
   Settings: SettingsScreen,
 };
 

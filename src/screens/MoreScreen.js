@@ -52,6 +52,13 @@ const LINK_GROUPS = [
   ],
   [
     {
+      route: 'CustomItems',
+      title: 'Custom items',
+      subtitle: 'Your own PIDs and Torque lists',
+      icon: 'function-variant',
+      tone: 'purple',
+    },
+    {
       route: 'Settings',
       title: 'Settings',
       subtitle: 'Units and timeouts',

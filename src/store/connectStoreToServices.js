@@ -1,5 +1,6 @@
 import { listPageTemplates } from '../services/dashboard/pageTemplates';
 import { saveAdapter } from './adaptersSlice';
+import { selectCustomItems } from './customItemsSlice';
 import {
   addGauges,
   selectActivePage,
@@ -19,6 +20,7 @@ function selectConfiguration(state) {
     dashboardItemIds: selectDashboardItemIds(state),
     pageItemIds: selectActivePage(state).itemIds,
     traceItemIds: selectTraceItemIds(state),
+    customItems: selectCustomItems(state),
   };
 }
 

@@ -3,6 +3,7 @@ import { getStoredState, persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import { adaptersSlice } from './adaptersSlice';
 import { commandFileSlice } from './commandFileSlice';
+import { customItemsSlice } from './customItemsSlice';
 import { dashboardsSlice } from './dashboardsSlice';
 import { settingsSlice } from './settingsSlice';
 import { vehiclesSlice } from './vehiclesSlice';
@@ -13,6 +14,7 @@ const rootReducer = combineSlices(
   vehiclesSlice,
   dashboardsSlice,
   commandFileSlice,
+  customItemsSlice,
 );
 
 /** Creates the store from `storage`. Rejects if the stored state cannot be read. */

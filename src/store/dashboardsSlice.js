@@ -1,5 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { removeDuplicates } from '../utils/collections';
+import { deleteCustomItems, updateCustomItem } from './customItemsSlice';
 import { selectVehicleId } from './vehiclesSlice';
 
 const FIRST_PAGE_ID = 'first';
@@ -32,6 +33,20 @@ function appendGauges(dashboard, { gauges }) {
   for (const { itemId, gaugeStyle } of gauges) {
     if (gaugeStyle) dashboard.itemConfigs[itemId] ??= { gaugeStyle };
   }
+}
+
+function discardItemSettings({ itemConfigs, timerConfigs }, itemIds) {
+  for (const itemId of itemIds) delete itemConfigs[itemId];
+  for (const [channel, { itemId }] of Object.entries(timerConfigs)) {
+    if (itemIds.includes(itemId)) delete timerConfigs[channel];
+  }
+}
+
+function discardItems(dashboard, itemIds) {
+  const isKept = (itemId) => !itemIds.includes(itemId);
+  discardItemSettings(dashboard, itemIds);
+  dashboard.traceItemIds = dashboard.traceItemIds.filter(isKept);
+  for (const page of dashboard.pages) page.itemIds = page.itemIds.filter(isKept);
 }
 
 /** One dashboard per vehicle id: its pages, item settings, plot traces and timer setups. */
@@ -73,6 +88,17 @@ export const dashboardsSlice = createSlice({
     setTimerConfig: createDashboardReducer((dashboard, { channel, config }) => {
       dashboard.timerConfigs[channel] = config;
     }),
+  },
+  extraReducers(builder) {
+    builder.addCase(deleteCustomItems, (dashboards, { payload: itemIds }) => {
+      Object.values(dashboards).forEach((dashboard) => discardItems(dashboard, itemIds));
+    });
+    builder.addCase(updateCustomItem, (dashboards, { payload: { definition, hasNewUnit } }) => {
+      if (!hasNewUnit) return;
+      Object.values(dashboards).forEach((dashboard) =>
+        discardItemSettings(dashboard, [definition.id]),
+      );
+    });
   },
 });
 

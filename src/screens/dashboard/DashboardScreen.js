@@ -17,6 +17,8 @@ import { AddGaugeSheet } from './AddGaugeSheet';
 import { CheckEngineIndicator } from './CheckEngineIndicator';
 import { ForegroundAdvice } from './ForegroundAdvice';
 import { GaugeGrid } from './GaugeGrid';
+import { PageBar } from './PageBar';
+import { PageSwiper } from './PageSwiper';
 import { Toolbar } from './Toolbar';
 import { useAddTrace } from './useAddTrace';
 
@@ -64,7 +66,9 @@ export function DashboardScreen({ navigation }) {
       <CheckEngineIndicator />
       <ForegroundAdvice />
       <RateLimitNotice />
-      {renderPage()}
+      {!isCompact && <PageBar />}
+      <PageSwiper>{renderPage()}</PageSwiper>
+      {isCompact && <PageBar />}
       <Row>
         <Column isFlexible>
           <Button title="Add gauge" icon="plus" isSecondary onPress={gaugePicker.open} />

@@ -48,7 +48,7 @@ function serveClient(client, clock, handleRequest) {
   let requestByteCount = 0;
   let unsentResponseCount = 0;
 
-  parser.onHeadersComplete = ({ method: methodIndex, url, shouldKeepAlive }) => {
+  parser[HTTPParser.kOnHeadersComplete] = ({ method: methodIndex, url, shouldKeepAlive }) => {
     requestByteCount = 0;
     client.lastRequestMs = clock.getMonotonicMs();
     client.recentRequestCount++;

@@ -109,6 +109,7 @@ function compileNode(node) {
 /**
  * Compiles a formula in Torque's syntax into `{ evaluate(bytes, referenceValues), references }`.
  * `references` lists the names in `VAL{}`, and `referenceValues` holds their values in that order.
+ * `usesBytes` tells whether it reads any reply byte.
  * A missing byte or value evaluates to NaN. Throws an InputError for anything it cannot read.
  */
 export function compileFormula(formula) {
@@ -120,7 +121,7 @@ export function compileFormula(formula) {
   const tree = parseExpression(expression);
   const evaluate = compileNode(tree);
   if (/<<|>>/.test(expression)) assertShiftsAreGrouped(expression, tree);
-  return { evaluate, references };
+  return { evaluate, references, usesBytes: /\b[A-Z]{1,2}\b/.test(expression) };
 }
 
 /** Returns the `evaluate` function of a formula that is compiled on its first use. */

@@ -27,6 +27,7 @@ function startPollLoop({ session, bus, catalog, clock, onRateLimit }) {
       .map(catalog.getAvailableItem)
       .filter((item) => item?.request);
     const demandsByTarget = new Map();
+    for (const target of targetsByKey.values()) target.items = [];
     for (const [key, targetItems] of groupBy(items, getTargetKey)) {
       if (!targetsByKey.has(key)) targetsByKey.set(key, createPollTarget(targetItems[0], session));
       const target = Object.assign(targetsByKey.get(key), { items: targetItems });
@@ -76,6 +77,11 @@ function startPollLoop({ session, bus, catalog, clock, onRateLimit }) {
       hasDemandChanged = true;
       endIdleWait?.();
     },
+    /** Applies at once, so that a reply in transit is not published for a deleted or edited item. */
+    refreshItems() {
+      updateDemands();
+      endIdleWait?.();
+    },
     resumePausedItems() {
       for (const target of [...targetsByKey.values()].filter(isPaused)) {
         resumeTarget(target);
@@ -103,7 +109,7 @@ export function createScheduler({ platform, connection, bus, catalog }) {
     loop = session && startPollLoop({ session, bus, catalog, clock: platform.clock, onRateLimit });
   });
   bus.onDemandChange(() => loop?.refreshDemands());
-  catalog.state.subscribe(() => loop?.refreshDemands());
+  catalog.state.subscribe(() => loop?.refreshItems());
 
   return { state, resumePausedItems: () => loop?.resumePausedItems() };
 }

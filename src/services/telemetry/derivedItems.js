@@ -6,7 +6,8 @@ import { createSubscriptionGroup } from '../../utils/observable';
  * number or a condition.
  */
 export function startDerivedItems({ bus, catalog }) {
-  const subscriptionsByItemId = new Map();
+  /** For each item, the `{ item, demandKey, subscriptions }` that were last applied. */
+  const bindings = new Map();
 
   function publishItem({ id, inputs, compute }, timestampMs) {
     const samples = inputs.map(({ itemId }) => bus.getFreshSample(itemId));
@@ -38,10 +39,12 @@ export function startDerivedItems({ bus, catalog }) {
 
   function updateItem(itemId) {
     const item = catalog.getAvailableItem(itemId);
-    if (item?.inputs && !subscriptionsByItemId.has(itemId)) {
-      subscriptionsByItemId.set(itemId, createSubscriptionGroup());
-    }
-    subscriptionsByItemId.get(itemId)?.replace(item?.inputs ? subscribeToInputs(item) : []);
+    const demandKey = JSON.stringify(bus.listDemands(itemId));
+    const binding = bindings.get(itemId) ?? { subscriptions: createSubscriptionGroup() };
+    // Without this check, each level of nested inputs would multiply the number of updates.
+    if (binding.item === item && binding.demandKey === demandKey) return;
+    bindings.set(itemId, { ...binding, item, demandKey });
+    binding.subscriptions.replace(item?.inputs ? subscribeToInputs(item) : []);
   }
 
   bus.onDemandChange(updateItem);

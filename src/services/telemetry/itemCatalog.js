@@ -2,6 +2,7 @@ import appItems from '../../constants/appItems.json';
 import { isDuramax } from '../../constants/engineProfiles';
 import { buildItemDisplay } from '../../utils/itemDisplay';
 import { createObservable } from '../../utils/observable';
+import { buildCustomItems } from '../customItems/buildCustomItems';
 import { INSTANT_ECONOMY_METHOD, selectFuelRateMethod } from '../trips/fuelRate';
 import { selectBoostMethod } from './boost';
 import { listDuramaxItems } from './duramaxItems';
@@ -59,8 +60,11 @@ function listBundledItems(vehicle, hasHeadset) {
   );
 }
 
-function buildCatalog({ vehicle, settings }) {
-  const items = listBundledItems(vehicle, settings.headset !== null);
+function buildCatalog({ vehicle, settings, customItems }) {
+  const items = [
+    ...listBundledItems(vehicle, settings.headset !== null),
+    ...buildCustomItems(customItems, vehicle),
+  ];
   return {
     itemsById: new Map(items.map((item) => [item.id, item])),
     availableItems: items.filter(({ isAvailable, isInternal }) => isAvailable && !isInternal),
@@ -93,8 +97,17 @@ export function createItemCatalog({ configuration, bus }) {
       const previousItemIds = new Set(listVehicleItemIds());
       bus.reset((itemId) => previousItemIds.has(itemId));
     }
+    if (next.customItems !== previous.customItems) {
+      const unchangedItems = new Set(next.customItems);
+      const changedIds = new Set(
+        previous.customItems.filter((item) => !unchangedItems.has(item)).map(({ id }) => id),
+      );
+      bus.reset((itemId) => changedIds.has(itemId));
+    }
     const hasChanged =
-      next.vehicle !== previous.vehicle || next.settings.headset !== previous.settings.headset;
+      next.vehicle !== previous.vehicle ||
+      next.customItems !== previous.customItems ||
+      next.settings.headset !== previous.settings.headset;
     if (hasChanged) state.setState(buildCatalog(next));
   });
 

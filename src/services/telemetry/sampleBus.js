@@ -1,3 +1,4 @@
+import { groupBy } from '../../utils/collections';
 import { createEmitter } from '../../utils/observable';
 
 const MIN_STALE_AGE_MS = 2000;
@@ -116,6 +117,15 @@ export function createSampleBus(clock) {
     return { state: getFreshSample(itemId) ? 'live' : 'stale', value: sample.value };
   }
 
+  /** Lists the highest demanded rate of each priority as `{ rateHz, priority }`. */
+  function listDemands(itemId) {
+    const subscribers = getChannel(itemId).subscribers.filter(({ rateHz }) => rateHz > 0);
+    return [...groupBy(subscribers, ({ priority }) => priority)].map(([priority, group]) => ({
+      priority,
+      rateHz: Math.max(...group.map(({ rateHz }) => rateHz)),
+    }));
+  }
+
   function getMeasuredRateHz(itemId) {
     const { intervalSumMs, intervalWeight } = getChannel(itemId);
     return getFreshSample(itemId) && intervalSumMs > 0
@@ -131,8 +141,7 @@ export function createSampleBus(clock) {
     getReading,
     getMeasuredRateHz,
     getDemandHz: (itemId) => channels.get(itemId)?.demandHz ?? 0,
-    /** Lists the `{ rateHz, priority }` of each subscription that demands samples of an item. */
-    listDemands: (itemId) => getChannel(itemId).subscribers.filter(({ rateHz }) => rateHz > 0),
+    listDemands,
     listDemandedItemIds: () =>
       [...channels.keys()].filter((itemId) => channels.get(itemId).demandHz > 0),
     /** Makes an item stale at once, because its source has stopped. */
