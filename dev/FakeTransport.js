@@ -8,7 +8,7 @@ import { waitFor } from '../src/utils/timing';
  *   means no reply at all. The table is read on every request, so a test can change it.
  * - `respond(command)` answers the commands that are not in the table.
  * - Each reply takes `delayMs`, or longer to stay within `maxRequestsPerSecond`.
- * - `dropLink()` on the result simulates a lost connection.
+ * - `dropLink()` on the result simulates a lost connection, and `setRequestLimit` a new limit.
  */
 export function createFakeTransport({
   clock,
@@ -19,7 +19,11 @@ export function createFakeTransport({
   isReachable = true,
   onCommand,
 }) {
-  const replyDelayMs = Math.max(delayMs, 1000 / maxRequestsPerSecond);
+  let replyDelayMs;
+  function setRequestLimit(requestsPerSecond = maxRequestsPerSecond) {
+    replyDelayMs = Math.max(delayMs, 1000 / requestsPerSecond);
+  }
+  setRequestLimit();
 
   function getReply(command) {
     const withoutResponseCount = command.replace(/^((?:[\dA-F]{2})+)[\dA-F]$/, '$1');
@@ -42,5 +46,5 @@ export function createFakeTransport({
   }
 
   const transport = createObdTransport(connectStream);
-  return { ...transport, dropLink: transport.close };
+  return { ...transport, dropLink: transport.close, setRequestLimit };
 }

@@ -10,11 +10,11 @@ import { createClock } from '../src/platform/createClock';
 import { loadLivePageHtml } from '../src/platform/loadLivePageHtml';
 import { createFakePlatform } from './fakes/createFakePlatform';
 import { limitStorage } from './fakes/limitStorage';
-import { addSampleHistory } from './preview/addSampleHistory';
 import { createBrowserFiles } from './preview/browserFiles';
 import { ControlSheet } from './preview/ControlSheet';
 import { LivePageFrame } from './preview/LivePageFrame';
 import { relayNet } from './preview/relayNet';
+import { addSampleHistory, LARGE_HISTORY, SMALL_HISTORY } from './preview/sampleHistory';
 import { createSimulation } from './simulator/createSimulation';
 
 const clock = createClock();
@@ -22,6 +22,8 @@ const simulation = createSimulation({ clock, mode: 'drive', transportOptions: { 
 
 const platform = {
   ...createFakePlatform({ clock, simulation }),
+  // Opening /?withoutCommands shows Service as the release app ships it.
+  ...(window.location.search === '?withoutCommands' && { presetCommandFile: null }),
   net: relayNet,
   loadLivePageHtml: () => loadLivePageHtml(async (uri) => (await fetch(uri)).text()),
   LivePageView: LivePageFrame,
@@ -33,17 +35,24 @@ const platform = {
 };
 
 function Preview() {
-  const [isAddingHistory, setIsAddingHistory] = useState(false);
+  const [pendingHistory, setPendingHistory] = useState(null);
+  const isAddingHistory = pendingHistory !== null;
   useEffect(() => {
-    if (isAddingHistory) addSampleHistory(platform).then(() => setIsAddingHistory(false));
-  }, [isAddingHistory]);
+    if (pendingHistory)
+      addSampleHistory(platform, pendingHistory).then(() => setPendingHistory(null));
+  }, [pendingHistory]);
 
   const actions = [
     { title: 'Drop the link', onPress: simulation.dropLink },
     {
       title: 'Add sample history',
       isBusy: isAddingHistory,
-      onPress: () => setIsAddingHistory(true),
+      onPress: () => setPendingHistory(SMALL_HISTORY),
+    },
+    {
+      title: 'Add 1,000 of each record',
+      isDisabled: isAddingHistory,
+      onPress: () => setPendingHistory(LARGE_HISTORY),
     },
   ];
   return (

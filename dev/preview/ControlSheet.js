@@ -24,6 +24,8 @@ const STOPPED_MODES = [
 /** Each fault sets one property of the simulation to `faultValue`. */
 const FAULTS = [
   { title: 'Unplug the adapter', key: 'isAdapterReachable', faultValue: false, normalValue: true },
+  { title: 'Slow the adapter', key: 'isAdapterSlow', faultValue: true, normalValue: false },
+  { title: 'Break two gauges', key: 'hasBrokenItems', faultValue: true, normalValue: false },
   { title: 'Deny Bluetooth', key: 'bluetoothAccess', faultValue: 'denied', normalValue: 'granted' },
   { title: 'Deny location', key: 'isLocationAllowed', faultValue: false, normalValue: true },
   { title: 'Leave Wi-Fi', key: 'hasNetwork', faultValue: false, normalValue: true },

@@ -4,6 +4,10 @@ import { createElm327Simulator } from './elm327Simulator';
 import { createSimulatedVehicle } from './simulatedVehicle';
 import { VEHICLES } from './vehicles';
 
+const SLOW_REQUESTS_PER_SECOND = 8;
+/** The replies for transmission temperature and oil pressure while `hasBrokenItems` is set. */
+const BROKEN_REPLIES = { 221940: '?', 221470: 'NO DATA' };
+
 /**
  * The simulated surroundings of the phone. The control sheet and the tests change `state`.
  * A Bluetooth address is a key of `vehicles`; any Wi-Fi address reaches the first vehicle.
@@ -18,6 +22,8 @@ export function createSimulation({
   const state = createObservable({
     mode,
     isAdapterReachable: true,
+    isAdapterSlow: false,
+    hasBrokenItems: false,
     bluetoothAccess: 'granted',
     isLocationAllowed: true,
     hasNetwork: true,
@@ -40,19 +46,31 @@ export function createSimulation({
     return simulators.get(activeKey);
   }
 
+  function respond(command) {
+    const brokenReply = state.getState().hasBrokenItems && BROKEN_REPLIES[command.slice(0, 6)];
+    return brokenReply || getActiveSimulator().adapter.respond(command);
+  }
+
+  function applyRequestLimit() {
+    transport?.setRequestLimit(
+      state.getState().isAdapterSlow ? SLOW_REQUESTS_PER_SECOND : undefined,
+    );
+  }
+
   function createTransport({ address }) {
     activeKey = address in vehicles ? address : Object.keys(vehicles)[0];
-    const { respond } = getActiveSimulator().adapter;
     transport = createFakeTransport({
       clock,
       respond,
       isReachable: state.getState().isAdapterReachable,
       ...transportOptions,
     });
+    applyRequestLimit();
     return transport;
   }
 
   const dropLink = () => transport?.dropLink();
+  state.subscribeToKeys(['isAdapterSlow'], applyRequestLimit);
   state.subscribeToKeys(['mode'], (next) =>
     simulators.forEach(({ model }) => model.setMode(next.mode)),
   );

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useReducer } from 'react';
+import { useEffect, useReducer, useRef } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useServices } from '../contexts/ServicesContext';
 import { useIsVisible } from '../contexts/VisibilityContext';
@@ -9,9 +9,13 @@ const READOUT_INTERVAL_MS = 100;
 export function useTick(onTick, intervalMs) {
   const { ticker } = useServices();
   const isRunning = useIsVisible() && intervalMs !== null;
-  const handleTick = useEffectEvent(onTick);
+  // In React 19.2, useEffectEvent keeps its first callback inside a memoized component.
+  const onTickRef = useRef(onTick);
   useEffect(() => {
-    if (isRunning) return ticker.subscribe(intervalMs, () => handleTick());
+    onTickRef.current = onTick;
+  });
+  useEffect(() => {
+    if (isRunning) return ticker.subscribe(intervalMs, () => onTickRef.current());
   }, [ticker, intervalMs, isRunning]);
 }
 

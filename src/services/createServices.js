@@ -1,5 +1,5 @@
 import { createAlarmService } from './alarms/alarmService';
-import { startForegroundServiceControl } from './background/foregroundService';
+import { createForegroundServiceControl } from './background/foregroundService';
 import { startKeepAwake } from './background/keepAwake';
 import { createBluetoothScanner } from './connection/bluetoothScanner';
 import { createTelemetryServices } from './createTelemetryServices';
@@ -46,6 +46,7 @@ const SERVICE_FACTORIES = {
   location: createLocationService,
   motion: createMotionService,
   headset: createHeadsetService,
+  foregroundControl: createForegroundServiceControl,
 };
 
 export async function createServices(platform) {
@@ -55,7 +56,6 @@ export async function createServices(platform) {
   }
   startDashboardDemand(services);
   startKeepAwake(services);
-  startForegroundServiceControl(services);
   return services;
 }
 

@@ -15,7 +15,7 @@ export function formatRecentDate(epochMs) {
 }
 
 export function formatTime(epochMs) {
-  return format(epochMs, 'h:mm a');
+  return format(epochMs, 'h:mm\u00A0a');
 }
 
 export function formatDateTime(epochMs) {

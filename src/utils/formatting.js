@@ -31,8 +31,12 @@ export function appendUnit(text, unitLabel) {
   return unitLabel === '°' ? `${text}°` : `${text} ${unitLabel}`;
 }
 
+export function preventLineBreaks(text) {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export function formatRate(rateHz) {
-  return `${Number(rateHz.toFixed(1))} Hz`;
+  return preventLineBreaks(`${Number(rateHz.toFixed(1))} Hz`);
 }
 
 export function formatInteger(integer) {

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
+import { listTreeProblems } from './auditTree';
 import { createTestPlatform } from './testPlatform';
 
 /** React renders only when an `act` ends, so long waits are split into steps. */
@@ -23,11 +24,13 @@ export function getControl(name, role = 'button') {
   return screen.getAllByRole(role, { name }).at(-1);
 }
 
+/** Presses a control, then audits the resulting screen. */
 export async function press(name, role = 'button') {
   await act(async () => {
     fireEvent.press(getControl(name, role));
   });
   await advanceTime(100);
+  expect(listTreeProblems(screen.toJSON())).toEqual([]);
 }
 
 export function typeText(label, text) {

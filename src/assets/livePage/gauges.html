@@ -152,6 +152,15 @@
         line-height: 1.15;
         text-align: center;
       }
+      @media (max-width: 540px) {
+        [data-style='analog']:first-child {
+          grid-column: 1 / -1;
+        }
+        [data-style='analog']:first-child .body {
+          width: 66%;
+          margin: auto;
+        }
+      }
     </style>
   </head>
   <body class="offline">

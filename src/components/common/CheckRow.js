@@ -3,7 +3,8 @@ import { ListRow } from './ListRow';
 
 const MARKS = {
   passed: { name: 'check-circle', tone: 'success' },
-  failed: { name: 'circle-outline', tone: 'warning' },
+  failed: { name: 'close-circle-outline', tone: 'warning' },
+  unconfirmed: { name: 'checkbox-blank-outline', tone: 'accent' },
   active: { name: 'progress-clock', tone: 'accent' },
   pending: { name: 'circle-outline', tone: 'neutral' },
 };

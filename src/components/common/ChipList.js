@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
@@ -11,13 +11,12 @@ const SELECTED_CHIP_OFFSET = 80;
 export function ChipList({ label, options, value, onChange }) {
   const palette = usePalette();
   const scrollRef = useRef(null);
-  const chipOffsets = useRef(new Map());
+  const [chipOffsets, setChipOffsets] = useState({});
+  const selectedOffset = chipOffsets[value] ?? 0;
 
   useEffect(() => {
-    const offset = chipOffsets.current.get(value);
-    if (offset !== undefined)
-      scrollRef.current.scrollTo({ x: Math.max(0, offset - SELECTED_CHIP_OFFSET) });
-  }, [value]);
+    scrollRef.current.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_OFFSET) });
+  }, [selectedOffset]);
 
   return (
     <ScrollView
@@ -36,8 +35,8 @@ export function ChipList({ label, options, value, onChange }) {
               label={option.label}
               aria-checked={isSelected}
               style={styles.target}
-              onLayout={({ nativeEvent }) =>
-                chipOffsets.current.set(option.value, nativeEvent.layout.x)
+              onLayout={({ nativeEvent: { layout } }) =>
+                setChipOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }))
               }
               onPress={() => onChange(option.value)}
             >

@@ -30,7 +30,13 @@ export function StackHeader({ title, left, right }) {
           </Row>
         )}
       </Row>
-      <AppText role="heading" variant="heading" numberOfLines={1} style={styles.stackTitle}>
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={2}
+        isCentered
+        style={styles.stackTitle}
+      >
         {title}
       </AppText>
       <Row gap={0} style={[styles.side, styles.rightSide]}>

@@ -13,6 +13,7 @@ import {
 import { listTickLabels } from '../../utils/gaugeLabels';
 
 const MIN_LARGE_SIZE = 180;
+const DIAMETER_PER_LABEL_CHARACTER = 8.2;
 
 /** Lists the `[startFraction, endFraction]` of each part of the axis that is past an alarm limit. */
 function listAlarmZones({ alarmLimits: { low, high }, axis }) {
@@ -28,7 +29,7 @@ export const DialFace = memo(function DialFace({ display, size }) {
   const geometry = getDialGeometry(size);
   const { center, strokeWidth } = geometry;
   const isLarge = size >= MIN_LARGE_SIZE;
-  const labels = listTickLabels(display, isLarge ? 30 : 18);
+  const labels = listTickLabels(display, size / DIAMETER_PER_LABEL_CHARACTER);
   const fontSize = isLarge ? 13 : 10;
   const tickRadius = center - strokeWidth - 3;
   const intervalCount = display.axis.ticks.length - 1;

@@ -16,9 +16,9 @@ import { Gauge, useReadingState } from './Gauge';
 
 const PADDING = 12;
 const BORDER_WIDTH = 1.5;
-const MAX_TILE_DIAL_SIZE = 172;
 /** The longest label that clears the arc of a hero dial beside it. */
 const MAX_CORNER_LABEL_LENGTH = 13;
+const MIN_CORNER_SPACE = 110;
 
 function MeasuredRate({ itemId }) {
   const { bus } = useServices();
@@ -43,13 +43,14 @@ function GaugeStatus({ display, alarmSide, readingState, isHero }) {
 }
 
 /**
- * A Dashboard tile, or the hero card when `heroDialSize` is set. The callbacks receive the item id.
+ * A Dashboard tile, or the large first card when `isHero`. The callbacks receive the item id.
  * Pressing a paused gauge resumes it instead.
  */
 export const GaugeCard = memo(function GaugeCard({
   display,
   width,
-  heroDialSize,
+  maxDialSize,
+  isHero,
   onPress,
   onLongPress,
 }) {
@@ -58,10 +59,9 @@ export const GaugeCard = memo(function GaugeCard({
   const { id: itemId, label } = display.item;
   const alarmSide = useServiceState(alarms, ({ activeSides }) => activeSides[itemId]);
   const readingState = useReadingState(itemId);
-  const isHero = heroDialSize !== undefined;
   const isPaused = readingState === 'paused';
   const hasCornerLabel =
-    isHero && label.length <= MAX_CORNER_LABEL_LENGTH && width - heroDialSize > 110;
+    isHero && label.length <= MAX_CORNER_LABEL_LENGTH && width - maxDialSize >= MIN_CORNER_SPACE;
 
   return (
     <Touchable
@@ -95,7 +95,7 @@ export const GaugeCard = memo(function GaugeCard({
           <Gauge
             display={display}
             width={width - 2 * (PADDING + BORDER_WIDTH)}
-            maxDialSize={heroDialSize ?? MAX_TILE_DIAL_SIZE}
+            maxDialSize={maxDialSize}
             isAlarmActive={Boolean(alarmSide)}
           />
         </View>

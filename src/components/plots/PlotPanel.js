@@ -52,7 +52,7 @@ function PlotLayout({ onAdd, onRemove, reservedHeight = 0, ...plotProps }) {
         {isLandscape && modeControl}
         {view.mode === 'scope' && <ScopeControls displays={displays} scope={view.scope} />}
         <TraceLegend onAdd={onAdd} onRemove={onRemove} {...plotProps} />
-        {view.mode === 'line' && (
+        {view.mode === 'line' && !isLandscape && (
           <Hint isCentered>Pinch to zoom, drag to look back, tap for a cursor.</Hint>
         )}
       </Column>

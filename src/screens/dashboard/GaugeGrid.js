@@ -6,10 +6,13 @@ import { useLayout } from '../../hooks/useLayout';
 const MIN_TILE_WIDTH = 150;
 const LANDSCAPE_HERO_SHARE = 0.38;
 const MAX_HERO_DIAL_SIZE = 340;
+const TILE_DIAL_SIZE = 172;
+/** Lets two rows of tiles fit above the tab bar on a phone in landscape. */
+const COMPACT_TILE_DIAL_SIZE = 108;
 
 /** Lays out gauges as tiles. A leading dial is the hero: above them, or beside them in landscape. */
 export function GaugeGrid({ displays, ...callbacks }) {
-  const { fullWidth, isLandscape, height } = useLayout();
+  const { fullWidth, isLandscape, isCompact, height } = useLayout();
   const hero = displays[0].config.gaugeStyle === 'analog' ? displays[0] : null;
   const isSideBySide = isLandscape && hero !== null;
   const heroWidth = isSideBySide ? Math.floor(fullWidth * LANDSCAPE_HERO_SHARE) : fullWidth;
@@ -28,13 +31,20 @@ export function GaugeGrid({ displays, ...callbacks }) {
           key={hero.item.id}
           display={hero}
           width={heroWidth}
-          heroDialSize={heroDialSize}
+          maxDialSize={heroDialSize}
+          isHero
           {...callbacks}
         />
       )}
       <View style={[styles.grid, { width: gridWidth }]}>
         {displays.slice(hero ? 1 : 0).map((display) => (
-          <GaugeCard key={display.item.id} display={display} width={tileWidth} {...callbacks} />
+          <GaugeCard
+            key={display.item.id}
+            display={display}
+            width={tileWidth}
+            maxDialSize={isCompact ? COMPACT_TILE_DIAL_SIZE : TILE_DIAL_SIZE}
+            {...callbacks}
+          />
         ))}
       </View>
     </View>

@@ -19,10 +19,12 @@ import { MonitorTestCard } from './MonitorTestCard';
 import { ReadinessCard } from './ReadinessCard';
 import { NO_SNAPSHOTS_MESSAGE } from './SnapshotsScreen';
 
-function describeCodeCount(report) {
-  if (!report) return 'Read and clear';
+function describeCodes(report) {
+  if (!report) return { tone: 'accent', subtitle: 'Read and clear' };
   const { codeCount } = report.readiness;
-  return codeCount === 0 ? 'None stored' : formatCount(codeCount, 'stored code');
+  return codeCount === 0
+    ? { tone: 'success', subtitle: 'None stored' }
+    : { tone: 'warning', subtitle: formatCount(codeCount, 'stored code') };
 }
 
 /** Without a live result, the latest snapshot takes its place. */
@@ -76,9 +78,8 @@ export function EmissionsScreen({ navigation }) {
       <ListCard>
         <ListRow
           icon="engine"
-          tone={report?.readiness.codeCount > 0 ? 'warning' : 'success'}
           title="Trouble codes"
-          subtitle={describeCodeCount(report)}
+          {...describeCodes(report)}
           onPress={() => navigation.navigate('TroubleCodes')}
         />
         <ListRow

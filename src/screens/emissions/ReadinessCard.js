@@ -70,7 +70,7 @@ export function ReadinessCard({ readiness: { isMilOn, monitors }, distanceSinceC
 }
 
 const styles = StyleSheet.create({
-  monitors: { flexWrap: 'wrap', rowGap: 9 },
-  monitor: { width: '50%' },
+  monitors: { flexWrap: 'wrap' },
+  monitor: { width: '50%', paddingVertical: 4 },
   monitorName: { flex: 1 },
 });

@@ -45,7 +45,7 @@ export function RecordingsScreen({ navigation }) {
     >
       <QueryStatus query={query}>
         <EmptyState
-          icon="record-rec"
+          icon="record-circle-outline"
           title="No recordings yet"
           message="Record your gauges on a drive, then replay them here or export them as CSV."
         />

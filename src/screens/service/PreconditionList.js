@@ -4,6 +4,7 @@ import { SectionHeader } from '../../components/common/SectionHeader';
 import { useServices } from '../../contexts/ServicesContext';
 import { useItemDisplay } from '../../hooks/useItems';
 import { useLiveValue } from '../../hooks/useLiveValue';
+import { preventLineBreaks } from '../../utils/formatting';
 import { formatValueWithUnit } from '../../utils/itemDisplay';
 
 function LivePreconditionRow({ precondition }) {
@@ -26,7 +27,7 @@ function LivePreconditionRow({ precondition }) {
   });
   return (
     <CheckRow
-      title={label.replace('{value}', () => formatValueWithUnit(limit, display))}
+      title={label.replace('{value}', () => preventLineBreaks(formatValueWithUnit(limit, display)))}
       {...row}
     />
   );
@@ -44,7 +45,7 @@ export function PreconditionList({ run: { preconditions, confirmedLabels } }) {
         key={label}
         title={label}
         subtitle={isConfirmed ? 'Confirmed by you' : 'Check this yourself, then tap to confirm'}
-        status={isConfirmed ? 'passed' : 'failed'}
+        status={isConfirmed ? 'passed' : 'unconfirmed'}
         onPress={() => procedures.toggleConfirmation(label)}
       />
     );

@@ -21,7 +21,7 @@ export function StartDialog({ procedure, ...dialogProps }) {
           <CheckRow
             key={title}
             title={title}
-            status={answers[title] ? 'passed' : 'failed'}
+            status={answers[title] ? 'passed' : 'unconfirmed'}
             onPress={() => setAnswers({ ...answers, [title]: !answers[title] })}
           />
         ))}

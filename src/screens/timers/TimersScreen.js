@@ -25,7 +25,7 @@ import { useTimerConfigs } from './useTimerConfigs';
 
 const ABORT_MESSAGES = {
   gap: 'The data stopped, so this run was not saved.',
-  disconnected: 'The connection was lost, so this run was not saved.',
+  disconnected: 'This run was interrupted, so it was not saved.',
 };
 const RECORD_LABELS = { lastMs: 'Last', minMs: 'Min', averageMs: 'Average', maxMs: 'Max' };
 

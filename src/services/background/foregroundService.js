@@ -1,10 +1,11 @@
+import { combineSubscriptions } from '../../utils/observable';
 import { createTaskQueue } from '../../utils/taskQueue';
 
 /**
  * Runs Android's foreground service while a feature needs to continue in the background. Without
  * it, Android stops the app's timers. `platform.foregroundService` is null on iOS.
  */
-export function startForegroundServiceControl({
+export function createForegroundServiceControl({
   platform,
   connection,
   alarms,
@@ -14,7 +15,7 @@ export function startForegroundServiceControl({
   notices,
 }) {
   const { foregroundService, appState } = platform;
-  if (!foregroundService) return;
+  if (!foregroundService) return {};
   const queue = createTaskQueue();
   let appliedDescription = '';
 
@@ -31,8 +32,7 @@ export function startForegroundServiceControl({
       .join(' · ');
   }
 
-  async function applyFeatures() {
-    const description = describeActiveFeatures();
+  async function applyDescription(description) {
     // Android refuses to start a foreground service from the background.
     const isStartForbidden = appliedDescription === '' && appState.getState().isInBackground;
     if (description === appliedDescription || isStartForbidden) return;
@@ -51,5 +51,17 @@ export function startForegroundServiceControl({
     appState,
     ...[connection, alarms, trips, recorder, livePage].map(({ state }) => state),
   ];
-  observables.forEach((observable) => observable.subscribe(() => queue.enqueue(applyFeatures)));
+  const unsubscribe = combineSubscriptions(
+    observables.map((observable) =>
+      observable.subscribe(() => queue.enqueue(() => applyDescription(describeActiveFeatures()))),
+    ),
+  );
+
+  return {
+    /** Removing the app from the recent apps ends its features, so the notification goes too. */
+    dispose() {
+      unsubscribe();
+      queue.enqueue(() => applyDescription(''));
+    },
+  };
 }

@@ -42,9 +42,9 @@ function readHeader(cells) {
   const titles = cells.map((cell) => cell.toLowerCase().replace(/[^a-z]/g, ''));
   const indexes = COLUMNS.map(({ pattern }) => titles.findIndex((title) => pattern.test(title)));
   if (indexes.filter((index) => index >= 0).length < MIN_COLUMN_COUNT - 1) return null;
-  // A required column with an unknown title keeps its usual position, unless another has taken it.
+  // An unmatched column keeps its usual position if that is untitled or, when required, just renamed.
   const isFreePosition = (position) =>
-    position < REQUIRED_COLUMN_COUNT && !indexes.includes(position);
+    !indexes.includes(position) && (position < REQUIRED_COLUMN_COUNT || !titles[position]);
   return indexes.map((index, position) =>
     index < 0 && isFreePosition(position) ? position : index,
   );

@@ -1,90 +1,103 @@
-import { listIndexes } from '../../utils/collections';
+import { BALANCE_ITEM_IDS } from '../procedures/tasks/injectorBalance';
 
 const EXHAUST_TEMPERATURE = ['exhaustTempB1S1', 'catalystTempB1S1'];
 const RAIL_PRESSURE = ['railPressure', 'railPressureA'];
 const THROTTLE = ['acceleratorPedal', 'acceleratorPedalD', 'throttlePosition'];
 
-/** Each gauge is its style, then the items that can fill it in order of preference. */
+/** An item has one style on every page. Items that are not listed are digital. */
+const GAUGE_STYLES = {
+  analog: ['engineSpeed', 'vehicleSpeed', 'boost', 'engineLoad', ...EXHAUST_TEMPERATURE],
+  bar: [
+    'transmissionTemperature',
+    'fuelLevel',
+    'oilPressure',
+    'vanePosition',
+    'desiredVanePosition',
+    ...RAIL_PRESSURE,
+    ...THROTTLE,
+    ...BALANCE_ITEM_IDS,
+  ],
+};
+
+/** Each slot lists the items that can fill it, in order of preference. */
 const TEMPLATES = [
   {
     name: 'Daily',
     icon: 'road-variant',
-    gauges: [
-      ['analog', 'engineSpeed'],
-      ['analog', 'vehicleSpeed'],
-      ['analog', 'boost', 'engineLoad'],
-      ['bar', 'transmissionTemperature', ...THROTTLE],
-      ['digital', 'coolantTemperature'],
-      ['bar', 'fuelLevel', 'intakeAirTemperature'],
-      ['digital', 'adapterVoltage'],
+    slots: [
+      ['engineSpeed'],
+      ['vehicleSpeed'],
+      ['boost', 'engineLoad'],
+      ['transmissionTemperature', ...THROTTLE],
+      ['coolantTemperature'],
+      ['fuelLevel', 'intakeAirTemperature'],
+      ['adapterVoltage'],
     ],
   },
   {
     name: 'Towing',
     icon: 'truck-trailer',
-    gauges: [
-      ['analog', ...EXHAUST_TEMPERATURE, 'engineLoad'],
-      ['analog', 'transmissionTemperature', 'oilTemp', 'intakeAirTemperature'],
-      ['analog', 'coolantTemperature'],
-      ['bar', 'boost', 'manifoldPressure'],
-      ['digital', 'engineSpeed'],
-      ['bar', 'oilPressure'],
-      ['digital', 'converterSlip'],
+    slots: [
+      [...EXHAUST_TEMPERATURE, 'engineLoad'],
+      ['boost', 'vehicleSpeed'],
+      ['engineSpeed'],
+      ['transmissionTemperature', 'oilTemp', 'intakeAirTemperature'],
+      ['coolantTemperature'],
+      ['oilPressure'],
+      ['converterSlip'],
     ],
   },
   {
     name: 'Performance',
     icon: 'flag-checkered',
-    gauges: [
-      ['analog', 'engineSpeed'],
-      ['analog', 'boost', 'manifoldPressure'],
-      ['analog', ...EXHAUST_TEMPERATURE, 'vehicleSpeed'],
-      ['bar', ...RAIL_PRESSURE, 'timingAdvance'],
-      ['bar', ...THROTTLE],
-      ['digital', 'massAirFlow'],
-      ['digital', 'intakeAirTemperature'],
+    slots: [
+      ['engineSpeed'],
+      ['boost', 'engineLoad'],
+      [...EXHAUST_TEMPERATURE, 'vehicleSpeed'],
+      [...RAIL_PRESSURE, 'timingAdvance'],
+      THROTTLE,
+      ['massAirFlow'],
+      ['intakeAirTemperature'],
     ],
   },
   {
     name: 'Turbo',
     icon: 'car-turbocharger',
     requiredItemId: 'vanePosition',
-    gauges: [
-      ['analog', 'boost'],
-      ['bar', 'vanePosition'],
-      ['bar', 'desiredVanePosition'],
-      ['digital', 'manifoldPressure'],
-      ['digital', 'desiredBoost'],
-      ['digital', 'learnedVaneOpenOffset'],
-      ['digital', 'learnedVaneClosedOffset'],
+    slots: [
+      ['boost'],
+      ['vanePosition'],
+      ['desiredVanePosition'],
+      ['manifoldPressure'],
+      ['desiredBoost'],
+      ['learnedVaneOpenOffset'],
+      ['learnedVaneClosedOffset'],
     ],
   },
   {
     name: 'Injectors',
     icon: 'needle',
     requiredItemId: 'balanceRate1',
-    gauges: [
-      ['bar', ...RAIL_PRESSURE],
-      ['digital', 'injectionQuantity'],
-      ...listIndexes(8).map((index) => ['bar', `balanceRate${index + 1}`]),
-    ],
+    slots: [RAIL_PRESSURE, ['injectionQuantity'], ...BALANCE_ITEM_IDS.map((itemId) => [itemId])],
   },
 ];
 
+function createGauge(itemId) {
+  return {
+    itemId,
+    gaugeStyle: Object.keys(GAUGE_STYLES).find((style) => GAUGE_STYLES[style].includes(itemId)),
+  };
+}
+
 /** Lists the ready-made pages as `{ name, icon, gauges: [{ itemId, gaugeStyle }] }`. Daily is first. */
-export function listPageTemplates(catalog) {
+export function listPageTemplates({ getAvailableItem }) {
   return TEMPLATES.filter(
-    ({ requiredItemId }) => !requiredItemId || catalog.getAvailableItem(requiredItemId),
+    ({ requiredItemId }) => !requiredItemId || getAvailableItem(requiredItemId),
   )
-    .map(({ name, icon, gauges }) => ({
+    .map(({ name, icon, slots }) => ({
       name,
       icon,
-      gauges: gauges
-        .map(([gaugeStyle, ...itemIds]) => ({
-          gaugeStyle,
-          itemId: itemIds.find(catalog.getAvailableItem),
-        }))
-        .filter(({ itemId }) => itemId),
+      gauges: slots.flatMap((itemIds) => itemIds.find(getAvailableItem) ?? []).map(createGauge),
     }))
     .filter(({ gauges }) => gauges.length > 0);
 }

@@ -80,6 +80,6 @@ export function createLivePageService(services) {
     start() {
       if (configuration.getState().settings.isLivePageOnAtLaunch) setEnabled(true);
     },
-    dispose: subscriptions.clear,
+    dispose: () => stopServer(),
   };
 }

@@ -5,6 +5,8 @@ import { createAccessControl } from './accessControl';
 
 /** All viewers within this time share one serialization of the gauges. */
 const CACHE_DURATION_MS = 100;
+const CODE_PARAMETER = /[?&]code=([^&]*)/;
+const ENCODED_SPACES = /\+|%20/g;
 const REFUSAL_MESSAGES = {
   missing: '',
   wrong: 'Access refused: that code is not right.',
@@ -49,9 +51,9 @@ export function createRequestHandler({ services, html, accessCode, onViewerReque
   }
 
   return function handleRequest({ method, url, client }) {
-    const [path, query] = url.split('?');
-    const submittedCode = new URLSearchParams(query).get('code') ?? '';
-    const access = checkAccess(client, submittedCode.replace(/\s/g, ''));
+    const [path] = url.split('?');
+    const submittedCode = CODE_PARAMETER.exec(url)?.[1].replace(ENCODED_SPACES, '') ?? '';
+    const access = checkAccess(client, submittedCode);
     if (access !== 'granted') {
       return {
         status: 403,

@@ -50,7 +50,7 @@ export function listExhaustItemIds(isAvailable) {
 
 function listExhaustLimits(maxExhaustTempC, isAvailable) {
   return listExhaustItemIds(isAvailable).map((itemId, index) => ({
-    label: `Exhaust sensor ${index + 1} is below {value}`,
+    label: `Exhaust ${index + 1} is below {value}`,
     itemId,
     operator: 'below',
     value: maxExhaustTempC,

@@ -23,15 +23,29 @@ const SELECT_BUCKETS = `
 export function createRecordingRepository({ database }) {
   const state = createObservable({ revision: 0 });
 
-  async function runListedChange(sql, parameters) {
-    const result = await database.run(sql, parameters);
+  async function runListedChange(task) {
+    const result = await database.runTransaction(task);
     state.setState({ revision: state.getState().revision + 1 });
     return result;
   }
 
   async function create({ vehicleId, startedAt }) {
     const sql = 'INSERT INTO recordings (vehicle_id, started_at) VALUES (?, ?)';
-    return (await runListedChange(sql, [vehicleId, startedAt])).lastInsertRowId;
+    return (await runListedChange((connection) => connection.runAsync(sql, [vehicleId, startedAt])))
+      .lastInsertRowId;
+  }
+
+  function closeOpenRecordings() {
+    const sql = 'UPDATE recordings SET ended_at = started_at + duration_ms WHERE ended_at IS NULL';
+    return runListedChange((connection) => connection.runAsync(sql, []));
+  }
+
+  /** Samples have no foreign key, because a cascading delete is several times slower. */
+  function remove(recordingId) {
+    return runListedChange(async (connection) => {
+      await connection.runAsync('DELETE FROM samples WHERE recording_id = ?', [recordingId]);
+      await connection.runAsync('DELETE FROM recordings WHERE id = ?', [recordingId]);
+    });
   }
 
   /** `items` are newly seen definitions with their `key`; `rows` are `[key, timestampMs, value, gapFlag]`. */
@@ -100,11 +114,7 @@ export function createRecordingRepository({ database }) {
     readSamples,
     list: () =>
       database.getAll(`${SELECT_RECORDINGS} WHERE ended_at IS NOT NULL ORDER BY started_at DESC`),
-    closeOpenRecordings: () =>
-      runListedChange(
-        'UPDATE recordings SET ended_at = started_at + duration_ms WHERE ended_at IS NULL',
-      ),
-    /** The foreign keys delete the items and samples within the same statement. */
-    remove: (recordingId) => runListedChange('DELETE FROM recordings WHERE id = ?', [recordingId]),
+    closeOpenRecordings,
+    remove,
   };
 }

@@ -38,7 +38,7 @@ export const MIGRATIONS = [
         PRIMARY KEY (recording_id, item_key)
       ) WITHOUT ROWID;
       CREATE TABLE samples (
-        recording_id INTEGER NOT NULL REFERENCES recordings ON DELETE CASCADE,
+        recording_id INTEGER NOT NULL,
         item_key INTEGER NOT NULL,
         timestamp_ms INTEGER NOT NULL,
         value REAL NOT NULL,

@@ -20,6 +20,7 @@ function createChannel() {
     sample: null,
     condition: null,
     isInterrupted: false,
+    isResuming: false,
     intervalSumMs: 0,
     intervalWeight: 0,
   };
@@ -41,6 +42,8 @@ function trackInterval(channel, timestampMs) {
   if (!channel.sample || channel.isInterrupted) return true;
   const staleAgeMs = getStaleAgeMs(channel);
   const elapsedMs = timestampMs - channel.sample.timestampMs;
+  // The time during which nothing asked for the item says nothing about its rate.
+  if (channel.isResuming) return elapsedMs > staleAgeMs;
   const intervalMs = Math.min(elapsedMs, staleAgeMs);
   const decay = Math.exp(-intervalMs / RATE_AVERAGING_MS);
   channel.intervalSumMs = channel.intervalSumMs * decay + intervalMs;
@@ -66,6 +69,7 @@ export function createSampleBus(clock) {
   function setSubscribers(itemId, subscribers, changesDemand) {
     const channel = getChannel(itemId);
     channel.subscribers = subscribers;
+    channel.isResuming ||= changesDemand && channel.demandHz === 0;
     channel.demandHz = Math.max(0, ...subscribers.map(({ rateHz }) => rateHz));
     if (changesDemand) demandChanges.emit(itemId);
   }
@@ -98,6 +102,7 @@ export function createSampleBus(clock) {
     channel.sample = sample;
     channel.condition = null;
     channel.isInterrupted = false;
+    channel.isResuming = false;
     allSamples.emit(sample);
     for (const { onSample } of channel.subscribers) onSample?.(sample);
   }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Hint } from '../../../components/common/AppText';
+import { AppText, Hint } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { DividedList } from '../../../components/common/Card';
 import { Row } from '../../../components/common/Stack';
@@ -11,12 +11,15 @@ import { PanelCard } from '../PanelCard';
 /** Each pair of actions moves one window up and down. */
 function HoldButtons({ actions, onSelect }) {
   return splitIntoChunks(actions, 2).map((pair) => (
-    <Row key={pair[0].actionId} gap={8} style={styles.pair}>
+    <Row key={pair[0].actionId} gap={8}>
+      <AppText variant="label" style={styles.windowName}>
+        {pair[0].title.replace(/ up$/, '')}
+      </AppText>
       {pair.map(({ actionId, title, isActive, isDisabled }, index) => (
         <Button
           key={actionId}
-          title={title}
-          icon={index === 0 ? 'chevron-up' : 'chevron-down'}
+          title={index === 0 ? 'Up' : 'Down'}
+          label={title}
           accessibilityHint="Moves while you hold it"
           isSecondary={!isActive}
           isDisabled={isDisabled}
@@ -69,6 +72,6 @@ export function BodyControlPanel({ procedure, run }) {
 }
 
 const styles = StyleSheet.create({
-  pair: { alignItems: 'stretch' },
-  holdButton: { flex: 1, gap: 2, paddingHorizontal: 4 },
+  windowName: { flex: 1 },
+  holdButton: { width: '29%', paddingHorizontal: 0 },
 });

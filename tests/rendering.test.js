@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+import * as PaletteContext from '../src/contexts/PaletteContext';
+import { createTableAdapter } from './support/tableAdapter';
+import { advanceTime, getGauge, launchConnectedApp, openFromMore, press } from './support/testApp';
+
+jest.mock('../src/contexts/PaletteContext', () => {
+  const actual = jest.requireActual('../src/contexts/PaletteContext');
+  return { ...actual, usePalette: jest.fn(actual.usePalette) };
+});
+
+/** A host element gets a new props object whenever the component that owns it renders. */
+function listStableProps() {
+  return [
+    screen.getByText('Add gauge'),
+    getGauge('engineSpeed'),
+    getGauge('vehicleSpeed'),
+    screen.getByText('194 °F'),
+  ].map(({ props }) => props);
+}
+
+test('a sample renders neither the Dashboard, its own card nor another gauge', async () => {
+  const { replies } = await launchConnectedApp(createTableAdapter());
+  const propsBefore = listStableProps();
+
+  replies['010C'] = '41 0C 20 00';
+  await advanceTime(2000);
+
+  expect(getGauge('engineSpeed')).toHaveTextContent(/2048 rpm/);
+  expect(listStableProps().map((props, index) => props === propsBefore[index])).toEqual([
+    true,
+    true,
+    true,
+    true,
+  ]);
+});
+
+test('hidden screens do not render', async () => {
+  await launchConnectedApp({ mode: 'drive' });
+  await press('Trip', 'tab');
+  await press('Start trip');
+  await openFromMore('Settings');
+  await advanceTime(1000);
+
+  // Every component that draws text or color calls this hook.
+  PaletteContext.usePalette.mockClear();
+  await advanceTime(12000);
+
+  expect(PaletteContext.usePalette).not.toHaveBeenCalled();
+});
