@@ -38,7 +38,13 @@ async function fillFields(page, textsByLabel) {
 }
 
 async function holdGauges(page, ...itemIds) {
-  for (const itemId of itemIds) await page.getByTestId(`gauge-${itemId}`).click({ delay: 900 });
+  for (const itemId of itemIds) {
+    const gauge = page.getByTestId(`gauge-${itemId}`);
+    // A scroll event cancels a long press, so the scrolling must be over first.
+    await gauge.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await gauge.hover();
+    await gauge.click({ delay: 900 });
+  }
 }
 
 async function chooseFile(page, buttonName, name, text) {

@@ -18,6 +18,7 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent:
 jest.mock('expo-audio', () => ({ createAudioPlayer: () => ({}) }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-file-system', () => ({ Paths: {}, Directory: class {} }));
+jest.mock('expo-sensors', () => ({}));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('react-native-webview', () => ({}));
 jest.mock('react-native-tcp-socket', () => require('./support/nativeFakes').tcpSocketFake);

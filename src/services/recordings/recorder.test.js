@@ -27,12 +27,14 @@ test('continues through a lost link with a gap', async () => {
   expect(timestampsMs[gapIndex] - timestampsMs[gapIndex - 1]).toBeGreaterThan(5000);
 });
 
-test('keeps a brief peak in the overview of a long recording', async () => {
+test.each([3, 20])('keeps a brief peak in the overview of %d minutes', async (minutes) => {
   const runtime = await startRecording();
   runtime.setVehicleState({ engineRpm: 4000 });
   await advanceTime(150);
   runtime.setVehicleState({});
-  await advanceTime(200000);
+  await advanceTime(10000);
+  runtime.connection.disconnect();
+  await advanceTime(minutes * 60000);
 
   const { values } = await loadEngineSpeedSeries(runtime);
 

@@ -1,23 +1,12 @@
 import { splitIntoChunks } from '../../utils/collections';
 import { createObservable } from '../../utils/observable';
+import { readBuckets, updateSummaries } from './sampleSummaries';
 
 const MAX_ROWS_PER_INSERT = 500;
 
 const SELECT_RECORDINGS = `
   SELECT id, started_at AS startedAt, ended_at AS endedAt, duration_ms AS durationMs, sample_count AS sampleCount
   FROM recordings`;
-
-// Each bucket is one range scan of the primary key. GROUP BY on the bucket number would sort all rows.
-const SELECT_BUCKETS = `
-  WITH RECURSIVE buckets (start_ms) AS (
-    SELECT ?3 UNION ALL SELECT start_ms + ?5 FROM buckets WHERE start_ms + ?5 <= ?4
-  )
-  SELECT (
-    SELECT json_array(min(timestamp_ms), max(timestamp_ms), min(value), max(value), max(follows_gap))
-    FROM samples
-    WHERE recording_id = ?1 AND item_key = ?2 AND timestamp_ms >= start_ms AND timestamp_ms < start_ms + ?5
-  ) AS bucket
-  FROM buckets`;
 
 /** Stores recordings and their samples. Sample timestamps count from the start of the recording. */
 export function createRecordingRepository({ database }) {
@@ -44,6 +33,9 @@ export function createRecordingRepository({ database }) {
   function remove(recordingId) {
     return runListedChange(async (connection) => {
       await connection.runAsync('DELETE FROM samples WHERE recording_id = ?', [recordingId]);
+      await connection.runAsync('DELETE FROM sample_summaries WHERE recording_id = ?', [
+        recordingId,
+      ]);
       await connection.runAsync('DELETE FROM recordings WHERE id = ?', [recordingId]);
     });
   }
@@ -65,6 +57,10 @@ export function createRecordingRepository({ database }) {
           ...chunk.flat(),
         ]);
       }
+      if (rows.length > 0) {
+        const [[, firstTimestampMs]] = rows;
+        await updateSummaries(connection, recordingId, firstTimestampMs);
+      }
       await connection.runAsync(
         'UPDATE recordings SET duration_ms = ?, sample_count = sample_count + ? WHERE id = ?',
         [durationMs, rows.length, recordingId],
@@ -85,18 +81,6 @@ export function createRecordingRepository({ database }) {
     };
   }
 
-  /** Summarizes one item as `[firstMs, lastMs, min, max, gapFlag]` per non-empty time bucket. */
-  async function readBuckets(recordingId, itemKey, { startMs, endMs, bucketMs }) {
-    const rows = await database.getAll(SELECT_BUCKETS, [
-      recordingId,
-      itemKey,
-      startMs,
-      endMs,
-      bucketMs,
-    ]);
-    return rows.map(({ bucket }) => JSON.parse(bucket)).filter(([firstMs]) => firstMs !== null);
-  }
-
   function readSamples(recordingId, itemKeys, startMs, endMs) {
     const sql = `
       SELECT item_key AS itemKey, timestamp_ms AS timestampMs, value FROM samples
@@ -110,7 +94,8 @@ export function createRecordingRepository({ database }) {
     create,
     append,
     get,
-    readBuckets,
+    readBuckets: (recordingId, itemKey, range) =>
+      readBuckets(database, recordingId, itemKey, range),
     readSamples,
     list: () =>
       database.getAll(`${SELECT_RECORDINGS} WHERE ended_at IS NOT NULL ORDER BY started_at DESC`),

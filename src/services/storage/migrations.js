@@ -45,6 +45,16 @@ export const MIGRATIONS = [
         follows_gap INTEGER NOT NULL,
         PRIMARY KEY (recording_id, item_key, timestamp_ms)
       ) WITHOUT ROWID;
+      CREATE TABLE sample_summaries (
+        recording_id INTEGER NOT NULL,
+        item_key INTEGER NOT NULL,
+        timestamp_ms INTEGER NOT NULL,
+        last_ms INTEGER NOT NULL,
+        min_value REAL NOT NULL,
+        max_value REAL NOT NULL,
+        has_gap INTEGER NOT NULL,
+        PRIMARY KEY (recording_id, item_key, timestamp_ms)
+      ) WITHOUT ROWID;
       ${defineRecordTable('timer_runs')}`,
   },
   { version: 3, sql: ['monitor_snapshots', 'code_scans', 'trips'].map(defineRecordTable).join('') },
