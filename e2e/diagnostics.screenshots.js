@@ -51,7 +51,10 @@ test('emissions and trips', async ({ page }) => {
   await captureState(page, 'codes-none');
   await press(page, 'Back', ['Trip', 'tab']);
   await captureState(page, 'trip');
-  await page.getByText('116.3 mi').scrollIntoViewIfNeeded();
+  await page
+    .getByText(/ mi · /)
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureState(page, 'trip-history');
   await press(page, 'Fuel setup');
   await captureState(page, 'trip-fuel-setup');

@@ -2,6 +2,7 @@ const playwright = require('@playwright/test');
 
 const { expect } = playwright;
 const TOUCH_STEP_COUNT = 18;
+const SCROLL_END_DELAY_MS = 400;
 
 /** A test that fails on any console error or warning of the app. */
 const test = playwright.test.extend({
@@ -42,7 +43,7 @@ async function holdGauges(page, ...itemIds) {
     const gauge = page.getByTestId(`gauge-${itemId}`);
     // A scroll event cancels a long press, so the scrolling must be over first.
     await gauge.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-    await gauge.hover();
+    await page.waitForTimeout(SCROLL_END_DELAY_MS);
     await gauge.click({ delay: 900 });
   }
 }

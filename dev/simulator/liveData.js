@@ -4,8 +4,8 @@ import { clamp } from '../../src/utils/math';
 /** The manifold pressure at which PID 0B reads 0xFF, on vehicles that report it in PID 4F. */
 const WIDE_MANIFOLD_KPA = 370;
 
-export const encodeByte = (value) => [clamp(Math.round(value), 0, 0xff)];
-export const encodePercent = (percent) => encodeByte(percent * 2.55);
+const encodeByte = (value) => [clamp(Math.round(value), 0, 0xff)];
+const encodePercent = (percent) => encodeByte(percent * 2.55);
 
 export function encodeWord(value) {
   const word = clamp(Math.round(value), 0, 0xffff);

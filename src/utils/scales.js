@@ -8,7 +8,7 @@ export const MAX_SCALE_EXPONENT = 6;
 const CONVERSION_TOLERANCE = 0.25;
 
 /** Returns the smallest step of 1, 2 or 5 times a power of ten that is at least `minStep`. */
-export function roundUpToStep(minStep) {
+function roundUpToStep(minStep) {
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   return removeRoundingError(
     magnitude * [1, 2, 5, 10].find((factor) => factor * magnitude >= minStep),

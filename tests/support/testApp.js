@@ -13,7 +13,7 @@ export async function advanceTime(durationMs) {
 }
 
 /** Advances time until `text` disappears, for at most `timeoutMs`. */
-export async function advanceWhileShown(text, timeoutMs) {
+async function advanceWhileShown(text, timeoutMs) {
   for (let elapsedMs = 0; elapsedMs < timeoutMs && screen.queryByText(text); elapsedMs += STEP_MS) {
     await advanceTime(STEP_MS);
   }

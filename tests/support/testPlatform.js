@@ -6,7 +6,7 @@ import { VEHICLES } from '../../dev/simulator/vehicles';
 import { createClock } from '../../src/platform/createClock';
 import { createLoopbackNet, readLivePageHtml } from './loopback';
 
-export const TEST_START_DATE = new Date(2027, 0, 8, 12);
+const TEST_START_DATE = new Date(2027, 0, 8, 12);
 
 export function installFakeTimers() {
   jest.useFakeTimers({

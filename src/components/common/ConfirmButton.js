@@ -13,27 +13,27 @@ export function ConfirmButton({ buttonTitle, buttonTone = 'error', ...dialogProp
   );
 }
 
-/** A trash button that asks first. `subject` names what is deleted, such as "trip". */
-export function DeleteButton({ subject, message = 'This cannot be undone.', onConfirm }) {
+/** An icon button that asks first. The other props are ConfirmDialog's. */
+export function ConfirmIconButton({ icon, label, ...dialogProps }) {
   const dialog = useDisclosure();
   return (
     <>
-      <IconButton
-        icon="trash-can-outline"
-        tone="neutral"
-        size={22}
-        label={`Delete ${subject}`}
-        onPress={dialog.open}
-      />
-      {dialog.isOpen && (
-        <ConfirmDialog
-          title={`Delete this ${subject}?`}
-          message={message}
-          confirmTitle="Delete"
-          onConfirm={onConfirm}
-          onClose={dialog.close}
-        />
-      )}
+      <IconButton icon={icon} tone="neutral" size={22} label={label} onPress={dialog.open} />
+      {dialog.isOpen && <ConfirmDialog onClose={dialog.close} {...dialogProps} />}
     </>
+  );
+}
+
+/** `subject` names what is deleted, such as "trip". */
+export function DeleteButton({ subject, message = 'This cannot be undone.', onConfirm }) {
+  return (
+    <ConfirmIconButton
+      icon="trash-can-outline"
+      label={`Delete ${subject}`}
+      title={`Delete this ${subject}?`}
+      message={message}
+      confirmTitle="Delete"
+      onConfirm={onConfirm}
+    />
   );
 }

@@ -35,18 +35,6 @@ export function useReadout(display) {
   });
 }
 
-export function LiveValueText({ display, tone, ...props }) {
-  const { text, state } = useReadout(display);
-  return (
-    <ValueText
-      text={text}
-      unitLabel={display.unit.label}
-      tone={state === 'live' ? tone : 'secondary'}
-      {...props}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   value: { flexShrink: 0 },
   unit: { fontSize: 14, fontWeight: '400' },

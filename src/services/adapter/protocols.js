@@ -15,7 +15,7 @@ export const PROTOCOLS = {
   9: { id: '9', name: 'CAN 29-bit, 250 kbit/s', ...CAN_29 },
 };
 
-export const VPW_PROTOCOL_ID = '2';
+const VPW_PROTOCOL_ID = '2';
 
 /** Returns the ATSH header that reaches only the ECU that replies as `ecu`, or null. */
 export function getPhysicalHeader(protocol, ecu) {

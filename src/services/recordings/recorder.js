@@ -7,34 +7,23 @@ const STORAGE_FULL_NOTICE = {
   tone: 'error',
   message: 'Recording stopped: the phone’s storage is full. What was saved is kept.',
 };
+const REPLAY_FIELD_NAMES = [
+  'id',
+  'label',
+  'category',
+  'baseUnit',
+  'unitLabel',
+  'units',
+  'min',
+  'max',
+  'resolution',
+  'significantDigits',
+  'isEstimate',
+];
 
 /** Copies what replay needs, so that a recording outlives a deleted or edited item. */
-function copyDefinition({
-  id,
-  label,
-  category,
-  baseUnit,
-  unitLabel,
-  units,
-  min,
-  max,
-  resolution,
-  significantDigits,
-  isEstimate,
-}) {
-  return {
-    id,
-    label,
-    category,
-    baseUnit,
-    unitLabel,
-    units,
-    min,
-    max,
-    resolution,
-    significantDigits,
-    isEstimate,
-  };
+function copyDefinition(item) {
+  return Object.fromEntries(REPLAY_FIELD_NAMES.map((name) => [name, item[name]]));
 }
 
 /** Records every sample on the bus. `startMs` is the monotonic start time, or null when idle. */
