@@ -42,7 +42,7 @@ test('emissions and trips', async ({ page }) => {
   await press(page, ['Trip', 'tab'], 'Start trip', ['Emissions', 'tab']);
   await expectText(page, 'Read: Today');
   await captureState(page, 'emissions');
-  await page.getByText('Boost control').scrollIntoViewIfNeeded();
+  await page.getByText('Predicted fail date').last().scrollIntoViewIfNeeded();
   await captureState(page, 'emissions-tests');
   await press(page, 'Snapshots');
   await captureState(page, 'emissions-snapshots');

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
 import { AppText } from './AppText';
@@ -13,10 +13,11 @@ export function ChipList({ label, options, value, onChange }) {
   const scrollRef = useRef(null);
   const [chipOffsets, setChipOffsets] = useState({});
   const selectedOffset = chipOffsets[value] ?? 0;
+  const windowWidth = useWindowDimensions().width;
 
   useEffect(() => {
     scrollRef.current.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_OFFSET) });
-  }, [selectedOffset]);
+  }, [selectedOffset, windowWidth]);
 
   return (
     <ScrollView

@@ -51,6 +51,7 @@ export const GaugeCard = memo(function GaugeCard({
   width,
   maxDialSize,
   isHero,
+  isCompact,
   onPress,
   onLongPress,
 }) {
@@ -77,6 +78,7 @@ export const GaugeCard = memo(function GaugeCard({
         style={[
           styles.card,
           !isHero && styles.tile,
+          isCompact && styles.compactTile,
           alarmSide && { borderColor: palette.tones.error.color },
         ]}
       >
@@ -107,6 +109,7 @@ export const GaugeCard = memo(function GaugeCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 5, padding: PADDING, borderWidth: BORDER_WIDTH, overflow: 'hidden' },
   tile: { borderRadius: RADIUS.tile },
+  compactTile: { paddingVertical: 9 },
   header: { minHeight: 21 },
   cornerHeader: { marginBottom: -14 },
   label: { flex: 1 },

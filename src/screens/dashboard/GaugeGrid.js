@@ -12,7 +12,7 @@ const COMPACT_TILE_DIAL_SIZE = 108;
 
 /** Lays out gauges as tiles. A leading dial is the hero: above them, or beside them in landscape. */
 export function GaugeGrid({ displays, ...callbacks }) {
-  const { fullWidth, isLandscape, isCompact, height } = useLayout();
+  const { fullWidth, isLandscape, isCompact, height, tabBarHeight } = useLayout();
   const hero = displays[0].config.gaugeStyle === 'analog' ? displays[0] : null;
   const isSideBySide = isLandscape && hero !== null;
   const heroWidth = isSideBySide ? Math.floor(fullWidth * LANDSCAPE_HERO_SHARE) : fullWidth;
@@ -24,8 +24,11 @@ export function GaugeGrid({ displays, ...callbacks }) {
   const columnCount = Math.max(2, Math.floor((gridWidth + GAP) / (MIN_TILE_WIDTH + GAP)));
   const tileWidth = Math.floor((gridWidth + GAP) / columnCount - GAP);
 
+  // On a dash mount only gauges show, so the controls that follow start below the tab bar.
+  const marginBottom = isCompact ? tabBarHeight + GAP : 0;
+
   return (
-    <View style={[styles.layout, isSideBySide && styles.sideBySide]}>
+    <View style={[styles.layout, isSideBySide && styles.sideBySide, { marginBottom }]}>
       {hero && (
         <GaugeCard
           key={hero.item.id}
@@ -43,6 +46,7 @@ export function GaugeGrid({ displays, ...callbacks }) {
             display={display}
             width={tileWidth}
             maxDialSize={isCompact ? COMPACT_TILE_DIAL_SIZE : TILE_DIAL_SIZE}
+            isCompact={isCompact}
             {...callbacks}
           />
         ))}
