@@ -14,12 +14,23 @@ function isValidLength(data, payloadLength, capacity, allowsPadding) {
 /** Appends a segment to a multi-frame message. Returns false if it does not continue it. */
 function appendSegment(message, sequenceNumber, data, allowsPadding) {
   if (!message || sequenceNumber !== message.segmentCount % 16) return false;
-  const capacity = message.segmentCount === 0 ? 6 : 7;
+  const capacity = (message.segmentCount === 0 ? 6 : 7) - (message.hasExtendedAddress ? 1 : 0);
   const payloadLength = Math.min(message.length - message.bytes.length, capacity);
   if (!isValidLength(data, payloadLength, capacity, allowsPadding)) return false;
   message.bytes.push(...data.slice(0, payloadLength));
   message.segmentCount++;
   return true;
+}
+
+/** Like `appendSegment`, for a numbered line of an adapter that prints no headers. */
+function appendNumberedLine(message, sequenceNumber, bytes) {
+  if (!message || bytes.length >= FRAME_LENGTH) return false;
+  // Extended addressing takes one byte of every frame, which the adapter does not print.
+  if (message.segmentCount === 0) message.hasExtendedAddress = bytes.length === 5;
+  if (message.hasExtendedAddress) return appendSegment(message, sequenceNumber, bytes, true);
+  // Some adapters print only part of the last line's padding.
+  const segment = bytes.slice(0, message.length - message.bytes.length);
+  return appendSegment(message, sequenceNumber, segment, false);
 }
 
 function finishMessages(messages) {
@@ -74,13 +85,10 @@ export function parseHeaderlessCanFrames(lines) {
     const numberedLine = NUMBERED_LINE.exec(line);
     if (numberedLine) {
       const [, sequenceDigit, data] = numberedLine;
-      // Some adapters print only part of the last line's padding.
-      const bytes = parseHexBytes(data);
-      const remainingLength = multiFrameMessage?.length - multiFrameMessage?.bytes.length;
-      const segment = bytes.slice(0, remainingLength);
-      return (
-        bytes.length < FRAME_LENGTH &&
-        appendSegment(multiFrameMessage, parseInt(sequenceDigit, 16), segment, false)
+      return appendNumberedLine(
+        multiFrameMessage,
+        parseInt(sequenceDigit, 16),
+        parseHexBytes(data),
       );
     }
     if (line.length === 3) {

@@ -54,6 +54,20 @@ test('reassembles numbered lines without headers', () => {
   ]);
 });
 
+test('reassembles numbered lines that extended addressing shortens by one byte', () => {
+  const text = '008\r0: 62 12 34 01 02\r1: 03 04 05 FF FF FF\r\r>';
+
+  expect(parse(text, { command: '221234', hasHeaders: false }).messages).toEqual([
+    { ecu: null, bytes: [0x62, 0x12, 0x34, 1, 2, 3, 4, 5] },
+  ]);
+});
+
+test('rejects numbered lines of which only the first lacks a byte', () => {
+  const text = '008\r0: 62 12 34 01 03\r1: 04 05 FF FF FF FF FF\r\r>';
+
+  expect(parse(text, { command: '221234', hasHeaders: false }).status).toBe('malformed');
+});
+
 test.each([
   ['NO DATA', 'no_data'],
   ['?', 'unknown_command'],
