@@ -18,7 +18,7 @@ import { addSampleHistory, LARGE_HISTORY, SMALL_HISTORY } from './preview/sample
 import { createSimulation } from './simulator/createSimulation';
 
 const clock = createClock();
-const simulation = createSimulation({ clock, mode: 'drive', transportOptions: { delayMs: 25 } });
+const simulation = createSimulation({ clock, mode: 'drive', transportOptions: { delayMs: 10 } });
 
 const platform = {
   ...createFakePlatform({ clock, simulation }),
