@@ -1,6 +1,9 @@
 import { findPointIndex } from './series';
 import { convertFromBase } from './units';
 
+/** Path coordinates are integers, which convert to text faster than fractions do. */
+export const PATH_UNITS_PER_PIXEL = 4;
+
 /**
  * Reduces a window of a series to the minimum and maximum of each pixel column, so that no peak is
  * lost. Returns `{ indexes, gapFlags, min, max }`: the kept points, including one on each side of
@@ -59,14 +62,17 @@ export function buildTracePaths(
   const { timestampsMs, values } = series;
   const pixelsPerMs = width / (window.endMs - window.startMs);
   const pixelsPerUnit = height / (axis.max - axis.min);
+  const bottomY = height * PATH_UNITS_PER_PIXEL;
   const segments = [];
   let segment;
 
   indexes.forEach((pointIndex, index) => {
-    const x = Math.round((timestampsMs[pointIndex] - window.startMs) * pixelsPerMs * 4) / 4;
+    const x = Math.round(
+      (timestampsMs[pointIndex] - window.startMs) * pixelsPerMs * PATH_UNITS_PER_PIXEL,
+    );
     // A reciprocal unit turns 0 into Infinity, which is drawn beyond the top edge.
     const offset = (axis.max - convertFromBase(values[pointIndex], unit)) * pixelsPerUnit;
-    const y = Math.round(Math.max(offset, -height) * 4) / 4;
+    const y = Math.round(Math.max(offset, -height) * PATH_UNITS_PER_PIXEL);
     if (gapFlags[index]) {
       segment = { start: `M${x} ${y}`, startX: x, endX: x, lines: '' };
       segments.push(segment);
@@ -78,7 +84,7 @@ export function buildTracePaths(
   return {
     line: segments.map(({ start, lines }) => start + lines).join(''),
     area: segments
-      .map(({ startX, endX, lines }) => `M${startX} ${height}${lines}L${endX} ${height}Z`)
+      .map(({ startX, endX, lines }) => `M${startX} ${bottomY}${lines}L${endX} ${bottomY}Z`)
       .join(''),
   };
 }

@@ -1,9 +1,10 @@
-import { Path, Svg } from 'react-native-svg';
+import { Svg } from 'react-native-svg';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useLiveValue } from '../../hooks/useLiveValue';
 import { getDisplayRange } from '../../services/plots/plotFrame';
 import { buildTracePaths, decimateSeries } from '../../utils/tracePath';
+import { TracePath } from '../plots/TracePath';
 
 const WINDOW_MS = 30000;
 const REFRESH_INTERVAL_MS = 500;
@@ -31,14 +32,7 @@ export function Sparkline({ display: { item, unit, axis: gaugeAxis }, width, ton
 
   return (
     <Svg aria-hidden width={width} height={HEIGHT}>
-      <Path
-        d={path}
-        fill="none"
-        stroke={usePalette().tones[tone].color}
-        strokeWidth={2}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      <TracePath d={path} stroke={usePalette().tones[tone].color} />
     </Svg>
   );
 }

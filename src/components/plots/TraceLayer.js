@@ -1,8 +1,9 @@
 import { useId } from 'react';
 import { StyleSheet } from 'react-native';
-import { Defs, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
+import { Defs, LinearGradient, Stop, Svg } from 'react-native-svg';
 import { TRACE_TONES } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
+import { TracePath } from './TracePath';
 
 /** Draws one path per trace frame, a gradient under the one at `filledIndex`, and `children` on top. */
 export function TraceLayer({ frames, filledIndex, width, height, children }) {
@@ -19,19 +20,11 @@ export function TraceLayer({ frames, filledIndex, width, height, children }) {
               <Stop offset="1" stopColor={getColor(filledIndex)} stopOpacity={0} />
             </LinearGradient>
           </Defs>
-          <Path d={frames[filledIndex].area} fill={`url(#${gradientId})`} />
+          <TracePath d={frames[filledIndex].area} fill={`url(#${gradientId})`} />
         </>
       )}
       {frames.map(({ line }, index) => (
-        <Path
-          key={index}
-          d={line}
-          fill="none"
-          stroke={getColor(index)}
-          strokeWidth={2}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+        <TracePath key={index} d={line} stroke={getColor(index)} />
       ))}
       {children}
     </Svg>

@@ -48,7 +48,7 @@ test('a gap breaks the line', () => {
     layout,
   );
 
-  expect(line).toBe('M0 10L0 10L10 0M50 5L50 5L60 5');
+  expect(line).toBe('M0 40L0 40L40 0M200 20L200 20L240 20');
 });
 
 test('the cursor reads no value inside a gap', () => {
