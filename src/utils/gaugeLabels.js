@@ -13,7 +13,9 @@ export function listTickLabels({ axis, scaleExponent }, maxCharacterCount) {
   const labelLength = Math.max(2, ...labels.map(({ text }) => text.length)) + 1;
   const fits = (stride) =>
     (Math.floor(intervalCount / stride) + 1) * labelLength <= maxCharacterCount;
-  const stride = [1, 2, 3, 4].find(fits) ?? intervalCount;
+  const strides = [1, 2, 3, 4].filter(fits);
+  const labelsLastTick = (stride) => intervalCount % stride === 0;
+  const stride = strides.find(labelsLastTick) ?? strides[0] ?? intervalCount;
   return labels.filter((_, index) => index % stride === 0);
 }
 
