@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     gap: GAP,
     paddingVertical: 10,
   },
-  titles: { flex: 1, minWidth: 56 },
-  value: { flexShrink: 1, maxWidth: '62%', fontSize: 15, textAlign: 'right' },
+  titles: { flex: 1, minWidth: 64 },
+  value: { flexShrink: 1, maxWidth: '62%', textAlign: 'right' },
 });
