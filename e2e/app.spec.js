@@ -9,14 +9,14 @@ const {
   fillFields,
   getControl,
   holdGauges,
-  press,
+  pressControls,
   test,
 } = require('./previewActions');
 
 async function openPlot(page) {
   await connectVehicle(page);
   await holdGauges(page, 'engineSpeed');
-  await press(page, 'Plot');
+  await pressControls(page, 'Plot');
   return page.getByRole('img', { name: 'Line plot' });
 }
 
@@ -24,9 +24,9 @@ test('settings and the adapter survive a reload', async ({ page }) => {
   await connectVehicle(page, '2005 Silverado LLY');
   const gauge = page.getByTestId('gauge-coolantTemperature');
   await gauge.click();
-  await press(page, 'Unit', ['°C', 'radio'], 'Save');
+  await pressControls(page, 'Unit', ['°C', 'radio'], 'Save');
   // The list is read through the same queue, so it appears only after the write.
-  await press(page, 'Timers');
+  await pressControls(page, 'Timers');
   await expectText(page, 'No runs yet');
 
   await page.reload();
@@ -40,7 +40,7 @@ test('an alarm marks its gauge', async ({ page }) => {
   await gauge.click();
 
   await fillFields(page, { Above: '100' });
-  await press(page, 'Save');
+  await pressControls(page, 'Save');
 
   await expect(gauge).toContainText('HIGH');
 });
@@ -74,7 +74,7 @@ test('a tap places the cursor', async ({ page }) => {
 
 test('a swipe changes the Dashboard page', async ({ page }) => {
   await connectVehicle(page);
-  await press(page, 'Add a page', 'Turbo');
+  await pressControls(page, 'Add a page', 'Turbo');
 
   await dragFingers(page.getByTestId('gauge-boost'), [0.1, 0.8]);
 
@@ -85,7 +85,7 @@ test('a stored recording replays', async ({ page }) => {
   await connectVehicle(page);
   await addSampleHistory(page);
 
-  await press(page, ['More', 'tab'], 'Recordings', 'Yesterday', 'Replay in Plot');
+  await pressControls(page, ['More', 'tab'], 'Recordings', 'Yesterday', 'Replay in Plot');
 
   await expectText(page, /^7\d\d – \d{4}$/);
 });
@@ -93,7 +93,7 @@ test('a stored recording replays', async ({ page }) => {
 test('a cylinder drop runs with the simulator’s commands', async ({ page }) => {
   await connectVehicle(page);
   await controlSimulator(page, 'Park');
-  await press(page, ['Service', 'tab'], 'Cylinder drop', ['Cylinder 5', 'radio'], 'Start');
+  await pressControls(page, ['Service', 'tab'], 'Cylinder drop', ['Cylinder 5', 'radio'], 'Start');
 
   await confirmProcedureStart(page);
 
@@ -105,7 +105,7 @@ test('check 11: a second tab is refused with the wrong code and shows live value
   context,
 }) => {
   await connectVehicle(page);
-  await press(page, 'Web View', ['Serve the live page', 'switch']);
+  await pressControls(page, 'Web View', ['Serve the live page', 'switch']);
   const accessCode = await page.getByTestId('access-code').innerText();
   const url = await page.getByTestId('live-page-url').innerText();
   const viewer = await context.newPage();

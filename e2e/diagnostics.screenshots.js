@@ -6,7 +6,7 @@ const {
   connectVehicle,
   controlSimulator,
   expectText,
-  press,
+  pressControls,
   test,
 } = require('./previewActions');
 
@@ -28,35 +28,35 @@ const COMMAND_FILE = {
 async function openService(page, vehicleName) {
   await connectVehicle(page, vehicleName);
   await controlSimulator(page, 'Park');
-  await press(page, ['Service', 'tab']);
+  await pressControls(page, ['Service', 'tab']);
 }
 
 async function startProcedure(page) {
-  await press(page, 'Start');
+  await pressControls(page, 'Start');
   await confirmProcedureStart(page);
 }
 
 test('emissions and trips', async ({ page }) => {
   await connectVehicle(page);
   await addSampleHistory(page);
-  await press(page, ['Trip', 'tab'], 'Start trip', ['Emissions', 'tab']);
+  await pressControls(page, ['Trip', 'tab'], 'Start trip', ['Emissions', 'tab']);
   await expectText(page, 'Read: Today');
   await captureState(page, 'emissions');
   await page.getByText('Predicted fail date').last().scrollIntoViewIfNeeded();
   await captureState(page, 'emissions-tests');
-  await press(page, 'Snapshots');
+  await pressControls(page, 'Snapshots');
   await captureState(page, 'emissions-snapshots');
-  await press(page, 'Back', 'Trouble codes');
+  await pressControls(page, 'Back', 'Trouble codes');
   await expectText(page, 'No trouble codes');
   await captureState(page, 'codes-none');
-  await press(page, 'Back', ['Trip', 'tab']);
+  await pressControls(page, 'Back', ['Trip', 'tab']);
   await captureState(page, 'trip');
   await page
     .getByText(/ mi · /)
     .last()
     .scrollIntoViewIfNeeded();
   await captureState(page, 'trip-history');
-  await press(page, 'Fuel setup');
+  await pressControls(page, 'Fuel setup');
   await captureState(page, 'trip-fuel-setup');
 });
 
@@ -64,57 +64,57 @@ test('trouble codes', async ({ page }) => {
   await connectVehicle(page, '2006 Sierra LBZ');
   await captureState(page, 'dashboard-check-engine');
   await controlSimulator(page, 'Slow the adapter', 'switch');
-  await press(page, ['Emissions', 'tab']);
+  await pressControls(page, ['Emissions', 'tab']);
   await captureState(page, 'emissions-reading');
   await controlSimulator(page, 'Slow the adapter', 'switch');
   await expectText(page, 'Needs attention');
   await captureState(page, 'emissions-failing');
-  await press(page, 'Trouble codes');
+  await pressControls(page, 'Trouble codes');
   await expectText(page, 'P0087');
   await captureState(page, 'codes');
-  await press(page, 'Clear codes');
+  await pressControls(page, 'Clear codes');
   await captureState(page, 'codes-clear');
-  await press(page, 'Cancel');
+  await pressControls(page, 'Cancel');
   await controlSimulator(page, 'Engine off');
-  await press(page, 'Clear codes', 'Clear now');
+  await pressControls(page, 'Clear codes', 'Clear now');
   await expectText(page, 'Codes cleared');
   await captureState(page, 'codes-cleared');
-  await press(page, 'History');
+  await pressControls(page, 'History');
   await captureState(page, 'codes-history');
 });
 
 test('service procedures', async ({ page }) => {
   await openService(page);
   await captureState(page, 'service');
-  await press(page, 'Cylinder drop');
+  await pressControls(page, 'Cylinder drop');
   for (const cylinder of [3, 4, 5]) {
-    await press(page, [`Cylinder ${cylinder}`, 'radio']);
+    await pressControls(page, [`Cylinder ${cylinder}`, 'radio']);
     await startProcedure(page);
     await expectText(page, `Cylinder ${cylinder} was tested`);
   }
-  await press(page, ['Cylinder 6', 'radio'], 'Start');
+  await pressControls(page, ['Cylinder 6', 'radio'], 'Start');
   await captureState(page, 'service-confirmation');
   await confirmProcedureStart(page);
   await expectText(page, 'is off');
   await captureState(page, 'service-cylinder-drop');
   await expectText(page, 'was tested');
-  await press(page, 'Back', 'DPF regeneration');
+  await pressControls(page, 'Back', 'DPF regeneration');
   await captureState(page, 'service-regeneration');
-  await press(page, 'Back');
+  await pressControls(page, 'Back');
   for (const title of ['Windows', 'Lights', 'Wipers']) {
-    await press(page, title);
+    await pressControls(page, title);
     await startProcedure(page);
     await captureState(page, `service-${title.toLowerCase()}`);
-    await press(page, 'Finish');
+    await pressControls(page, 'Finish');
     await expectText(page, 'back with the truck');
-    await press(page, 'Back');
+    await pressControls(page, 'Back');
   }
   for (const title of ['Nozzle learn', 'EGR learn', 'Transmission adapt reset']) {
-    await press(page, title);
+    await pressControls(page, title);
     await captureState(page, `service-${title.toLowerCase().replaceAll(' ', '-')}`);
-    await press(page, 'Back');
+    await pressControls(page, 'Back');
   }
-  await press(page, 'Turbo learn');
+  await pressControls(page, 'Turbo learn');
   await startProcedure(page);
   await controlSimulator(page, 'Unplug the adapter', 'switch');
   await captureState(page, 'service-stop-unconfirmed');
@@ -122,14 +122,14 @@ test('service procedures', async ({ page }) => {
 
 test('guided procedures and command files', async ({ page }) => {
   await openService(page);
-  await press(page, 'Injector balance', ['A/C is off', 'checkbox']);
+  await pressControls(page, 'Injector balance', ['A/C is off', 'checkbox']);
   await startProcedure(page);
   await expectText(page, 'Outside', { timeout: 45_000 });
   await captureState(page, 'service-injector-balance');
-  await press(page, 'Back', 'Guided turbo learn', ['A/C is off', 'checkbox']);
+  await pressControls(page, 'Back', 'Guided turbo learn', ['A/C is off', 'checkbox']);
   await startProcedure(page);
   await captureState(page, 'service-guided-turbo-learn');
-  await press(page, 'Back', 'Stop and leave', 'Command file');
+  await pressControls(page, 'Back', 'Stop and leave', 'Command file');
   await captureState(page, 'command-file-empty');
   await chooseFile(
     page,
@@ -140,7 +140,7 @@ test('guided procedures and command files', async ({ page }) => {
   await captureState(page, 'command-file-error');
   await chooseFile(page, 'Choose a file', 'truck.json', JSON.stringify(COMMAND_FILE));
   await captureState(page, 'command-file-preview');
-  await press(page, 'Back');
+  await pressControls(page, 'Back');
   await page.getByText('Outside ±4').scrollIntoViewIfNeeded();
   await captureState(page, 'service-history');
 });
@@ -148,8 +148,8 @@ test('guided procedures and command files', async ({ page }) => {
 test('service without commands', async ({ page }) => {
   await connectVehicle(page);
   await page.goto('/?withoutCommands');
-  await press(page, ['Service', 'tab']);
+  await pressControls(page, ['Service', 'tab']);
   await captureState(page, 'service-without-commands');
-  await press(page, 'Turbo learn');
+  await pressControls(page, 'Turbo learn');
   await captureState(page, 'service-needs-command-file');
 });

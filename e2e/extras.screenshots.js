@@ -5,7 +5,7 @@ const {
   controlSimulator,
   expectText,
   fillFields,
-  press,
+  pressControls,
   test,
 } = require('./previewActions');
 
@@ -16,16 +16,16 @@ Gear name,Gear,22199A,LOOKUP(A::1='1st'),0,6,,TCM`;
 
 test('web view', async ({ page, context }) => {
   await connectVehicle(page);
-  await press(page, 'Web View');
+  await pressControls(page, 'Web View');
   await captureState(page, 'web-view-off');
-  await press(page, ['Serve the live page', 'switch']);
+  await pressControls(page, ['Serve the live page', 'switch']);
   await captureState(page, 'web-view');
   const url = await page.getByTestId('live-page-url').innerText();
   const accessCode = await page.getByTestId('access-code').innerText();
   await controlSimulator(page, 'Leave Wi-Fi', 'switch');
   await expectText(page, 'no Wi-Fi address');
   await captureState(page, 'web-view-no-network');
-  await press(page, 'Back');
+  await pressControls(page, 'Back');
 
   const viewer = await context.newPage();
   await viewer.goto(`${url}/?code=0`);
@@ -41,17 +41,17 @@ test('sensors and headset', async ({ page }) => {
   await connectVehicle(page);
   await controlSimulator(page, 'Deny location', 'switch');
   await controlSimulator(page, 'Park');
-  await press(page, ['More', 'tab'], 'GPS & Motion');
+  await pressControls(page, ['More', 'tab'], 'GPS & Motion');
   await captureState(page, 'sensors-permission-denied');
-  await press(page, 'Open settings', 'Try again', 'Calibrate');
+  await pressControls(page, 'Open settings', 'Try again', 'Calibrate');
   await expectText(page, 'Now pull away');
   await captureState(page, 'sensors-calibrating');
   await controlSimulator(page, 'Drive');
   await expectText(page, 'Reset peaks');
   await captureState(page, 'sensors');
-  await press(page, 'Back', 'Headset', 'Scan');
+  await pressControls(page, 'Back', 'Headset', 'Scan');
   await captureState(page, 'headset-pairing');
-  await press(page, 'MindWave');
+  await pressControls(page, 'MindWave');
   await expectText(page, 'fits well');
   await captureState(page, 'headset');
   await controlSimulator(page, 'Lift the headset', 'switch');
@@ -61,15 +61,15 @@ test('sensors and headset', async ({ page }) => {
 
 test('custom items', async ({ page }) => {
   await connectVehicle(page);
-  await press(page, ['More', 'tab'], 'Custom items');
+  await pressControls(page, ['More', 'tab'], 'Custom items');
   await captureState(page, 'custom-items-empty');
   await chooseFile(page, 'Import Torque CSV', 'duramax.csv', TORQUE_FILE);
   await captureState(page, 'custom-items-import');
-  await press(page, 'Import 2 items');
+  await pressControls(page, 'Import 2 items');
   await captureState(page, 'custom-items');
-  await press(page, 'Transmission fluid', 'Test now');
+  await pressControls(page, 'Transmission fluid', 'Test now');
   await captureState(page, 'custom-item-test');
   await fillFields(page, { Formula: '(A-40' });
-  await press(page, 'Save');
+  await pressControls(page, 'Save');
   await captureState(page, 'custom-item-error');
 });

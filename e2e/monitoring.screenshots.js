@@ -6,7 +6,7 @@ const {
   expectText,
   fillFields,
   holdGauges,
-  press,
+  pressControls,
   test,
 } = require('./previewActions');
 
@@ -14,57 +14,57 @@ test('first run', async ({ page }) => {
   await page.goto('/');
   await expectText(page, 'Welcome');
   await captureState(page, 'welcome');
-  await press(page, 'Get started');
+  await pressControls(page, 'Get started');
   await captureState(page, 'connect-empty');
-  await press(page, 'Back');
+  await pressControls(page, 'Back');
   await captureState(page, 'dashboard-empty');
   for (const tool of ['Plot', 'Timers', 'Stats']) {
-    await press(page, tool);
+    await pressControls(page, tool);
     await captureState(page, `${tool.toLowerCase()}-empty`);
-    await press(page, 'Back');
+    await pressControls(page, 'Back');
   }
   for (const tab of ['Trip', 'Emissions', 'More']) {
-    await press(page, [tab, 'tab']);
+    await pressControls(page, [tab, 'tab']);
     await captureState(page, `${tab.toLowerCase()}-not-connected`);
   }
-  await press(page, 'Recordings');
+  await pressControls(page, 'Recordings');
   await captureState(page, 'recordings-empty');
-  await press(page, 'Back', 'Trouble codes');
+  await pressControls(page, 'Back', 'Trouble codes');
   await captureState(page, 'codes-not-connected');
-  await press(page, 'Back', 'Settings');
+  await pressControls(page, 'Back', 'Settings');
   await captureState(page, 'settings');
 });
 
 test('connecting', async ({ page }) => {
   await page.goto('/');
-  await press(page, 'Get started');
+  await pressControls(page, 'Get started');
   await controlSimulator(page, 'Deny Bluetooth', 'switch');
-  await press(page, 'Scan for adapters');
+  await pressControls(page, 'Scan for adapters');
   await captureState(page, 'connect-permission-denied');
-  await press(page, 'Add a Wi-Fi adapter');
+  await pressControls(page, 'Add a Wi-Fi adapter');
   await fillFields(page, { Name: 'Shop adapter', Address: '127.0.0' });
-  await press(page, 'Save');
+  await pressControls(page, 'Save');
   await captureState(page, 'connect-wifi-form');
   await fillFields(page, { Address: '127.0.0.1' });
-  await press(page, 'Save', 'Open settings', 'Try again');
+  await pressControls(page, 'Save', 'Open settings', 'Try again');
   await expectText(page, '2004 gasoline');
   await captureState(page, 'connect-scanning');
   await controlSimulator(page, 'Unplug the adapter', 'switch');
-  await press(page, '2008');
+  await pressControls(page, '2008');
   await captureState(page, 'connect-adapter-not-found');
   await controlSimulator(page, 'Unplug the adapter', 'switch');
   await controlSimulator(page, 'Ignition off');
-  await press(page, 'Try again');
+  await pressControls(page, 'Try again');
   await expectText(page, 'No response');
   await captureState(page, 'connect-no-response');
   await controlSimulator(page, 'Park');
   await controlSimulator(page, 'Slow the adapter', 'switch');
-  await press(page, 'Try again');
+  await pressControls(page, 'Try again');
   await captureState(page, 'connect-in-progress');
   await controlSimulator(page, 'Slow the adapter', 'switch');
   await expectText(page, 'Open Dashboard');
   await captureState(page, 'connect-connected');
-  await press(page, 'Engine');
+  await pressControls(page, 'Engine');
   await captureState(page, 'connect-engine-picker');
 });
 
@@ -74,27 +74,27 @@ test('dashboard', async ({ page }) => {
   await fillFields(page, { Above: '25' });
   await captureState(page, 'item-settings');
   await fillFields(page, { Rate: '80' });
-  await press(page, ['Digital', 'radio'], ['Automatic scale', 'switch']);
+  await pressControls(page, ['Digital', 'radio'], ['Automatic scale', 'switch']);
   await captureState(page, 'item-settings-error');
-  await press(page, 'Cancel');
+  await pressControls(page, 'Cancel');
   await captureState(page, 'item-settings-discard');
-  await press(page, 'Keep editing', ['Analog', 'radio'], ['Automatic scale', 'switch']);
+  await pressControls(page, 'Keep editing', ['Analog', 'radio'], ['Automatic scale', 'switch']);
   await fillFields(page, { Rate: '10' });
-  await press(page, 'Save', 'Add a page');
+  await pressControls(page, 'Save', 'Add a page');
   await captureState(page, 'dashboard-add-page');
-  await press(page, 'Towing', 'Add a page', 'Injectors');
+  await pressControls(page, 'Towing', 'Add a page', 'Injectors');
   await captureState(page, 'dashboard-injectors');
-  await press(page, 'Edit page');
+  await pressControls(page, 'Edit page');
   await captureState(page, 'dashboard-edit-page');
-  await press(page, 'Add a gauge');
+  await pressControls(page, 'Add a gauge');
   await captureState(page, 'dashboard-item-picker');
-  await press(page, 'Close', 'Back', ['Daily', 'radio']);
+  await pressControls(page, 'Close', 'Back', ['Daily', 'radio']);
   await page.mouse.wheel(0, -2000);
   await captureState(page, 'dashboard', ALL_SIZES);
-  await press(page, ['Towing', 'radio']);
+  await pressControls(page, ['Towing', 'radio']);
   await page.getByTestId('gauge-coolantTemperature').click();
   await fillFields(page, { Above: '180' });
-  await press(page, 'Save');
+  await pressControls(page, 'Save');
   await captureState(page, 'dashboard-alarm');
   await controlSimulator(page, 'Slow the adapter', 'switch');
   await expectText(page, 'Rates limited');
@@ -107,7 +107,7 @@ test('dashboard', async ({ page }) => {
   await expectText(page, 'No response');
   await captureState(page, 'dashboard-reconnecting');
   await controlSimulator(page, 'Fill the storage', 'switch');
-  await press(page, ['Daily', 'radio']);
+  await pressControls(page, ['Daily', 'radio']);
   await captureState(page, 'storage-full');
 });
 
@@ -132,43 +132,43 @@ test('plot and statistics', async ({ page }) => {
     'transmissionTemperature',
   );
   await captureState(page, 'plot-replace-trace');
-  await press(page, 'Close', 'Plot', 'Remove Coolant');
+  await pressControls(page, 'Close', 'Plot', 'Remove Coolant');
   await controlSimulator(page, 'Full throttle');
   await page.waitForTimeout(16_000);
-  await press(page, 'Pause');
+  await pressControls(page, 'Pause');
   await page.getByRole('img', { name: 'Line plot' }).tap();
   await captureState(page, 'plot-line', ALL_SIZES);
-  await press(page, ['Bar', 'radio']);
+  await pressControls(page, ['Bar', 'radio']);
   await captureState(page, 'plot-bar', ALL_SIZES);
-  await press(page, ['Scope', 'radio']);
+  await pressControls(page, ['Scope', 'radio']);
   await captureState(page, 'plot-scope', ALL_SIZES);
   await fillFields(page, { 'Trigger level': '4500' });
   await captureState(page, 'plot-scope-waiting');
-  await press(page, 'Back', 'Stats');
+  await pressControls(page, 'Back', 'Stats');
   await captureState(page, 'statistics');
 });
 
 test('timers and recordings', async ({ page }) => {
   await connectVehicle(page);
   await addSampleHistory(page);
-  await press(page, 'Record', 'Timers', 'Set up timer');
+  await pressControls(page, 'Record', 'Timers', 'Set up timer');
   await captureState(page, 'timers-setup');
-  await press(page, 'Back', 'Arm timer');
+  await pressControls(page, 'Back', 'Arm timer');
   await captureState(page, 'timers-armed');
   await controlSimulator(page, 'Full throttle');
   await expectText(page, 'Running');
   await captureState(page, 'timers-running');
   await expectText(page, 'Done');
   await captureState(page, 'timers-done');
-  await press(page, 'Arm timer');
+  await pressControls(page, 'Arm timer');
   await controlSimulator(page, 'Unplug the adapter', 'switch');
   await captureState(page, 'timers-aborted');
-  await press(page, 'Back');
+  await pressControls(page, 'Back');
   await captureState(page, 'dashboard-recording');
-  await press(page, 'Stop recording', ['More', 'tab'], 'Recordings');
+  await pressControls(page, 'Stop recording', ['More', 'tab'], 'Recordings');
   await captureState(page, 'recordings');
-  await press(page, 'Yesterday');
+  await pressControls(page, 'Yesterday');
   await captureState(page, 'recording');
-  await press(page, 'Replay in Plot');
+  await pressControls(page, 'Replay in Plot');
   await captureState(page, 'recording-replay', ALL_SIZES);
 });

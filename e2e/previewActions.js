@@ -25,7 +25,7 @@ function getControl(page, name, role = 'button') {
 }
 
 /** Presses each control in turn. A control is a button's name, or `[name, role]`. */
-async function press(page, ...controls) {
+async function pressControls(page, ...controls) {
   for (const control of controls) await getControl(page, ...[control].flat()).click();
 }
 
@@ -49,7 +49,10 @@ async function holdGauges(page, ...itemIds) {
 }
 
 async function chooseFile(page, buttonName, name, text) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, buttonName)]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressControls(page, buttonName),
+  ]);
   await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
 }
 
@@ -73,23 +76,23 @@ async function dragFingers(locator, ...fingers) {
 
 async function connectVehicle(page, vehicleName = '2008 Silverado LMM') {
   await page.goto('/');
-  await press(page, 'Get started', 'Scan for adapters', vehicleName, 'Open Dashboard');
+  await pressControls(page, 'Get started', 'Scan for adapters', vehicleName, 'Open Dashboard');
 }
 
 async function controlSimulator(page, name, role = 'radio') {
-  await press(page, 'Simulator', [name, role], 'Close');
+  await pressControls(page, 'Simulator', [name, role], 'Close');
 }
 
 async function addSampleHistory(page) {
-  await press(page, 'Simulator', 'Add sample history');
+  await pressControls(page, 'Simulator', 'Add sample history');
   await expect(page.getByTestId('gauge-engineSpeed')).toContainText(/\d rpm/, {
     timeout: 40_000,
   });
-  await press(page, 'Close');
+  await pressControls(page, 'Close');
 }
 
 async function confirmProcedureStart(page) {
-  await press(
+  await pressControls(
     page,
     ['The lever', 'checkbox'],
     ['The parking brake', 'checkbox'],
@@ -109,6 +112,6 @@ module.exports = {
   fillFields,
   getControl,
   holdGauges,
-  press,
+  pressControls,
   test,
 };

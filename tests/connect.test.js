@@ -6,7 +6,7 @@ import {
   getGauge,
   launchApp,
   launchConnectedApp,
-  press,
+  pressControl,
   renderApp,
   selectScannedAdapter,
   typeText,
@@ -46,7 +46,7 @@ test('offers only Wi-Fi without Bluetooth permission', async () => {
   const { simulation } = await launchApp();
   simulation.state.setState({ bluetoothAccess: 'denied' });
 
-  await press('Scan for adapters');
+  await pressControl('Scan for adapters');
 
   expect(screen.getByText('Bluetooth permission denied')).toBeVisible();
   expect(screen.queryByText('Scan for adapters')).toBeNull();
@@ -57,17 +57,17 @@ test('cancels a connection in progress', async () => {
   const app = await launchApp({ replies: { '0100': null } });
   await selectScannedAdapter(app);
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(screen.queryByText('Connecting to your vehicle…')).toBeNull();
 });
 
 describe('Wi-Fi adapters', () => {
   async function saveWifiAdapter(host) {
-    await press('Add a Wi-Fi adapter');
+    await pressControl('Add a Wi-Fi adapter');
     typeText('Name', 'Shop');
     typeText('Address', host);
-    await press('Save');
+    await pressControl('Save');
   }
 
   beforeEach(() => launchApp());
@@ -81,9 +81,9 @@ describe('Wi-Fi adapters', () => {
   test('edits a saved adapter', async () => {
     await saveWifiAdapter(' 127.0.0.1 ');
 
-    await press('Edit Shop');
+    await pressControl('Edit Shop');
     typeText('Port', '23');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('127.0.0.1:23')).toBeVisible();
   });
@@ -91,8 +91,8 @@ describe('Wi-Fi adapters', () => {
   test('forgets a saved adapter', async () => {
     await saveWifiAdapter('127.0.0.1');
 
-    await press('Forget Shop');
-    await press('Forget');
+    await pressControl('Forget Shop');
+    await pressControl('Forget');
 
     expect(screen.queryByText('Shop')).toBeNull();
   });

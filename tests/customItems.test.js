@@ -4,7 +4,7 @@ import {
   advanceTime,
   launchConnectedApp,
   openFromMore,
-  press,
+  pressControl,
   typeText,
 } from './support/testApp';
 
@@ -12,7 +12,7 @@ async function fillNewItem(request = '22 19 40') {
   const { setVehicleState } = await launchConnectedApp();
   setVehicleState({ transmissionDegC: 80 });
   await openFromMore('Custom items');
-  await press('Add an item');
+  await pressControl('Add an item');
   const texts = {
     Label: 'Pan',
     'Module header': '7e2',
@@ -26,7 +26,7 @@ async function fillNewItem(request = '22 19 40') {
 test('the live test shows the reply bytes and the result', async () => {
   await fillNewItem();
 
-  await press('Test now');
+  await pressControl('Test now');
   await advanceTime(500);
 
   expect(screen.getByText('78')).toBeVisible();
@@ -35,9 +35,9 @@ test('the live test shows the reply bytes and the result', async () => {
 
 test('a saved item works as a gauge', async () => {
   await fillNewItem();
-  await press('Save');
-  await press('Back');
-  await press('Dashboard', 'tab');
+  await pressControl('Save');
+  await pressControl('Back');
+  await pressControl('Dashboard', 'tab');
 
   await addGauge('Pan');
   await advanceTime(500);
@@ -48,7 +48,7 @@ test('a saved item works as a gauge', async () => {
 test('a request outside the read services is not saved', async () => {
   await fillNewItem('2E1940');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(/^Service 2E is not allowed/)).toBeVisible();
 });
@@ -58,9 +58,9 @@ test('the import preview explains a skipped row and imports the rest', async () 
   setPickedFile('Good,G,221940,A,0,1,,\nBad,B,2.23E+11,A,0,1,,');
   await openFromMore('Custom items');
 
-  await press('Import Torque CSV');
+  await pressControl('Import Torque CSV');
   expect(screen.getByText(/^Line 2: A spreadsheet turned the request/)).toBeVisible();
-  await press('Import 1 item');
+  await pressControl('Import 1 item');
 
   expect(screen.getByText('Good')).toBeVisible();
 });

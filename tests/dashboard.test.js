@@ -8,7 +8,7 @@ import {
   launchConnectedApp,
   openFromMore,
   openItemSettings,
-  press,
+  pressControl,
   renderApp,
   typeText,
 } from './support/testApp';
@@ -16,21 +16,21 @@ import {
 async function saveItemField(itemId, label, text) {
   await openItemSettings(itemId);
   typeText(label, text);
-  await press('Save');
+  await pressControl('Save');
 }
 
 async function readMeasuredRate(itemId) {
   await openItemSettings(itemId);
   const [rateText] = /[\d.]+/.exec(screen.getByText(/^Measured/).props.children);
-  await press('Cancel');
+  await pressControl('Cancel');
   return Number(rateText);
 }
 
 test('check 2: the reply "41 0C 1A F8" shows 1726 rpm', async () => {
   await launchConnectedApp(createTableAdapter());
-  await press('Edit page');
-  await press('Remove Engine speed');
-  await press('Back');
+  await pressControl('Edit page');
+  await pressControl('Remove Engine speed');
+  await pressControl('Back');
 
   await addGauge('Engine speed');
   await advanceTime(500);
@@ -54,15 +54,15 @@ test('check 3: demand above 40 requests/s shows a notice and scales all rates ev
 test('check 4: coolant at 90 °C shows 194 °F after its unit is changed', async () => {
   await launchConnectedApp(createTableAdapter());
   await openFromMore('Settings');
-  await press('Metric', 'radio');
-  await press('Back');
-  await press('Dashboard', 'tab');
+  await pressControl('Metric', 'radio');
+  await pressControl('Back');
+  await pressControl('Dashboard', 'tab');
   expect(getGauge('coolantTemperature')).toHaveTextContent(/90 °C/);
 
   await openItemSettings('coolantTemperature');
-  await press('Unit');
-  await press('°F', 'radio');
-  await press('Save');
+  await pressControl('Unit');
+  await pressControl('°F', 'radio');
+  await pressControl('Save');
 
   expect(getGauge('coolantTemperature')).toHaveTextContent(/194 °F/);
 });
@@ -103,8 +103,8 @@ test('makes the scaled value the large figure of a digital gauge with a manual s
   await launchConnectedApp(createTableAdapter());
   await openItemSettings('engineSpeed');
 
-  await press('Digital', 'radio');
-  await press('Automatic scale', 'switch');
+  await pressControl('Digital', 'radio');
+  await pressControl('Automatic scale', 'switch');
 
   expect(screen.getByText('17.26 ×100 rpm')).toBeVisible();
 });
@@ -124,15 +124,15 @@ test('asks before discarding changed item settings', async () => {
   await openItemSettings('boost');
   typeText('Above', '25');
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(screen.getByText('Discard your changes?')).toBeVisible();
 });
 
 test('keeps the order of gauges across launches', async () => {
   const { platform } = await launchConnectedApp();
-  await press('Edit page');
-  await press('Move Speed up');
+  await pressControl('Edit page');
+  await pressControl('Move Speed up');
   screen.unmount();
 
   await renderApp(platform);

@@ -1,25 +1,25 @@
 import { act, screen } from '@testing-library/react-native';
 import { VEHICLES } from '../dev/simulator/vehicles';
-import { advanceTime, getControl, launchConnectedApp, press } from './support/testApp';
+import { advanceTime, getControl, launchConnectedApp, pressControl } from './support/testApp';
 
 /** Saves a snapshot on a day of January 2027, with an EGR test whose maximum is 0x5A. */
 async function saveSnapshot({ replies }, dayOfMonth, valueByte) {
   jest.setSystemTime(new Date(2027, 0, dayOfMonth, 12));
   replies['0631'] = `7E8100A4631812700${valueByte}\r7E8210000005A`;
-  await press('Save snapshot');
+  await pressControl('Save snapshot');
   await advanceTime(2000);
 }
 
 async function openEmissions(options) {
   const app = await launchConnectedApp(options);
-  await press('Emissions', 'tab');
+  await pressControl('Emissions', 'tab');
   await advanceTime(2000);
   return app;
 }
 
 async function openTroubleCodes() {
   const app = await launchConnectedApp({ vehicle: VEHICLES.lbz });
-  await press('Check-engine light is on');
+  await pressControl('Check-engine light is on');
   await advanceTime(3000);
   return app;
 }
@@ -32,10 +32,10 @@ test('check 7: three rising snapshots predict a fail date, and deleting one give
   expect(screen.getByText('Jan 18, 2027')).toBeVisible();
   expect(screen.queryByText('No trend')).toBeNull();
 
-  await press('Snapshots');
-  await press('Delete snapshot');
-  await press('Delete');
-  await press('Back');
+  await pressControl('Snapshots');
+  await pressControl('Delete snapshot');
+  await pressControl('Delete');
+  await pressControl('Back');
 
   expect(screen.getByText('No trend')).toBeVisible();
 });
@@ -65,12 +65,12 @@ test('opens the described codes from the Dashboard indicator', async () => {
 
 test('enables clearing only once the engine is off', async () => {
   const { simulation } = await openTroubleCodes();
-  await press('Clear codes');
+  await pressControl('Clear codes');
   expect(getControl('Clear now')).toBeDisabled();
 
   act(() => simulation.state.setState({ mode: 'engineOff' }));
   await advanceTime(500);
-  await press('Clear now');
+  await pressControl('Clear now');
   await advanceTime(5000);
 
   expect(screen.getByText('No trouble codes')).toBeVisible();

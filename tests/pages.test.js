@@ -1,11 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { VEHICLES } from '../dev/simulator/vehicles';
-import { advanceTime, getControl, launchConnectedApp, press, typeText } from './support/testApp';
+import {
+  advanceTime,
+  getControl,
+  launchConnectedApp,
+  pressControl,
+  typeText,
+} from './support/testApp';
 
 async function addInjectorsPage() {
   const app = await launchConnectedApp({ isClone: true });
-  await press('Add a page');
-  await press('Injectors');
+  await pressControl('Add a page');
+  await pressControl('Injectors');
   return app;
 }
 
@@ -22,7 +28,7 @@ test('polls only the gauges of the selected page', async () => {
 test('offers no truck pages for a gasoline car', async () => {
   await launchConnectedApp({ vehicle: VEHICLES.sedan });
 
-  await press('Add a page');
+  await pressControl('Add a page');
 
   expect(screen.getByText('Towing')).toBeVisible();
   expect(screen.queryByText(/^(Turbo|Injectors)$/)).toBeNull();
@@ -30,22 +36,22 @@ test('offers no truck pages for a gasoline car', async () => {
 
 test('renames a page', async () => {
   await addInjectorsPage();
-  await press('Edit page');
+  await pressControl('Edit page');
 
-  await press('Name');
+  await pressControl('Name');
   typeText('Page name', ' Idle ');
-  await press('Save');
-  await press('Back');
+  await pressControl('Save');
+  await pressControl('Back');
 
   expect(getControl('Idle', 'radio')).toBeChecked();
 });
 
 test('deleting a page returns to the first', async () => {
   await addInjectorsPage();
-  await press('Edit page');
+  await pressControl('Edit page');
 
-  await press('Delete page');
-  await press('Delete');
+  await pressControl('Delete page');
+  await pressControl('Delete');
 
   expect(screen.getByRole('radio')).toHaveTextContent('Daily');
 });

@@ -8,22 +8,22 @@ import {
   launchConnectedApp,
   openFromMore,
   openItemSettings,
-  press,
+  pressControl,
   typeText,
 } from './support/testApp';
 
 async function launchWithoutAdapter() {
   const app = await launchApp();
-  await press('Back');
+  await pressControl('Back');
   return app;
 }
 
 async function pairHeadset() {
   const app = await launchWithoutAdapter();
   await openFromMore('Headset');
-  await press('Scan');
+  await pressControl('Scan');
   await advanceTime(1000);
-  await press('MindWave Mobile');
+  await pressControl('MindWave Mobile');
   await advanceTime(1500);
   return app;
 }
@@ -65,7 +65,7 @@ describe('headset', () => {
   test('its items are hidden until it is paired', async () => {
     await launchWithoutAdapter();
 
-    await press('Add gauge');
+    await pressControl('Add gauge');
 
     expect(screen.queryByText('Attention')).toBeNull();
   });
@@ -88,15 +88,15 @@ describe('headset', () => {
 
   test('its gauges are hidden after it is forgotten', async () => {
     await pairHeadset();
-    await press('Back');
-    await press('Dashboard', 'tab');
+    await pressControl('Back');
+    await pressControl('Dashboard', 'tab');
     await addGauge('Attention');
 
     await openFromMore('Headset');
-    await press('Forget this headset');
-    await press('Forget');
-    await press('Back');
-    await press('Dashboard', 'tab');
+    await pressControl('Forget this headset');
+    await pressControl('Forget');
+    await pressControl('Back');
+    await pressControl('Dashboard', 'tab');
 
     expect(screen.queryByTestId('gauge-attention')).toBeNull();
   });
@@ -106,10 +106,10 @@ test('tells an iPhone user once that alarms need the app in front', async () => 
   await launchConnectedApp({ platformOverrides: { os: 'ios', foregroundService: null } });
   await openItemSettings('boost');
   typeText('Above', '25');
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByText('Alarms need Glowplug in front')).toBeVisible();
 
-  await press('Got it');
+  await pressControl('Got it');
 
   expect(screen.queryByText('Alarms need Glowplug in front')).toBeNull();
 });

@@ -1,11 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, getGauge, launchConnectedApp, press, typeText } from './support/testApp';
+import {
+  advanceTime,
+  getGauge,
+  launchConnectedApp,
+  pressControl,
+  typeText,
+} from './support/testApp';
 
 async function openPlotOfEngineSpeed() {
   const app = await launchConnectedApp();
   app.setVehicleState({ engineRpm: 1000 });
   fireEvent(getGauge('engineSpeed'), 'longPress');
-  await press('Plot');
+  await pressControl('Plot');
   await advanceTime(500);
   return app;
 }
@@ -16,8 +22,8 @@ test('asks which trace to replace when a fifth gauge is held', async () => {
     fireEvent(getGauge(itemId), 'longPress'),
   );
 
-  await press('Speed', 'radio');
-  await press('Plot');
+  await pressControl('Speed', 'radio');
+  await pressControl('Plot');
 
   const labels = screen.getAllByLabelText(/^Remove/).map(({ props }) => props.accessibilityLabel);
   expect(labels).toEqual([
@@ -31,7 +37,7 @@ test('asks which trace to replace when a fifth gauge is held', async () => {
 test('holds its values while paused', async () => {
   const { setVehicleState } = await openPlotOfEngineSpeed();
 
-  await press('Pause');
+  await pressControl('Pause');
   setVehicleState({ engineRpm: 2000 });
   await advanceTime(5000);
 
@@ -40,7 +46,7 @@ test('holds its values while paused', async () => {
 
 test('waits in scope mode until the level is crossed', async () => {
   const { setVehicleState } = await openPlotOfEngineSpeed();
-  await press('Scope', 'radio');
+  await pressControl('Scope', 'radio');
   typeText('Trigger level', '1500');
   expect(screen.getByText('Waiting for trigger')).toBeVisible();
 
@@ -54,7 +60,7 @@ test('exports only the visible window', async () => {
   const { platform } = await openPlotOfEngineSpeed();
   await advanceTime(20000);
 
-  await press('Export the visible window');
+  await pressControl('Export the visible window');
 
   const [text] = platform.files.exportedFiles.values();
   expect(text.match(/,1000\r\n/g).length).toBeCloseTo(150, -1);
@@ -63,9 +69,9 @@ test('exports only the visible window', async () => {
 test('statistics cover the samples since the reset', async () => {
   const { setVehicleState } = await launchConnectedApp();
   setVehicleState({ engineRpm: 1000 });
-  await press('Stats');
-  await press('Reset');
-  await press('Reset');
+  await pressControl('Stats');
+  await pressControl('Reset');
+  await pressControl('Reset');
   await advanceTime(500);
 
   setVehicleState({ engineRpm: 3000 });

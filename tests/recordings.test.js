@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createTableAdapter } from './support/tableAdapter';
-import { advanceTime, launchConnectedApp, openFromMore, press } from './support/testApp';
+import { advanceTime, launchConnectedApp, openFromMore, pressControl } from './support/testApp';
 
 async function openNewRecording() {
   const app = await launchConnectedApp(createTableAdapter());
-  await press('Record');
+  await pressControl('Record');
   await advanceTime(3000);
-  await press(/^Stop recording/);
+  await pressControl(/^Stop recording/);
   await openFromMore('Recordings');
-  await press(/^Today/);
+  await pressControl(/^Today/);
   return app;
 }
 
@@ -18,8 +18,8 @@ test('check 12: deleting a recording removes it from the list and removes its sa
     (await database.getFirstAsync('SELECT count(*) AS count FROM samples')).count;
   expect(await countSamples()).toBeGreaterThan(50);
 
-  await press('Delete recording');
-  await press('Delete');
+  await pressControl('Delete recording');
+  await pressControl('Delete');
 
   expect(screen.getByText('No recordings yet')).toBeVisible();
   expect(await countSamples()).toBe(0);
@@ -27,9 +27,9 @@ test('check 12: deleting a recording removes it from the list and removes its sa
 
 test('replays the recorded values', async () => {
   await openNewRecording();
-  await press('Replay in Plot');
+  await pressControl('Replay in Plot');
 
-  await press('Play');
+  await pressControl('Play');
   await advanceTime(1500);
 
   expect(screen.getByText('1726 rpm')).toBeVisible();
@@ -39,7 +39,7 @@ test('replays the recorded values', async () => {
 test('exports CSV in the display units', async () => {
   const { platform } = await openNewRecording();
 
-  await press('Export CSV');
+  await pressControl('Export CSV');
 
   const [text] = platform.files.exportedFiles.values();
   expect(text).toMatch(/^\uFEFFTime \(s\),.*Coolant \(°F\)/);
@@ -50,7 +50,7 @@ test('shows an error and keeps no file when the export fails', async () => {
   const { platform, simulation } = await openNewRecording();
   simulation.state.setState({ isStorageFull: true });
 
-  await press('Export CSV');
+  await pressControl('Export CSV');
 
   expect(screen.getByText(/The file could not be exported/)).toBeOnTheScreen();
   expect(platform.files.exportedFiles.size).toBe(0);

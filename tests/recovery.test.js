@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, openFromMore, press, renderApp } from './support/testApp';
+import { launchApp, openFromMore, pressControl, renderApp } from './support/testApp';
 import { createTestPlatform } from './support/testPlatform';
 
 test('recovers when the database opens on a second attempt', async () => {
@@ -8,7 +8,7 @@ test('recovers when the database opens on a second attempt', async () => {
   await renderApp({ ...platform, openDatabase });
   expect(screen.getByText('Your saved data did not open')).toBeVisible();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('Welcome to Glowplug')).toBeVisible();
 });
@@ -26,14 +26,14 @@ test('does not overwrite stored settings that cannot be parsed', async () => {
 
 test('reports a failed settings write until a retry succeeds', async () => {
   const { simulation, database } = await launchApp();
-  await press('Back');
+  await pressControl('Back');
   await openFromMore('Settings');
   simulation.state.setState({ isStorageFull: true });
-  await press('Metric', 'radio');
+  await pressControl('Metric', 'radio');
   expect(screen.getByText('Your latest changes are not saved')).toBeVisible();
 
   simulation.state.setState({ isStorageFull: false });
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.queryByText('Your latest changes are not saved')).toBeNull();
   expect((await database.getFirstAsync('SELECT value FROM settings')).value).toContain('metric');
@@ -57,10 +57,10 @@ test('shows a recovery screen after a render error', async () => {
     },
   });
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  await press('Back');
-  await press('Web View');
+  await pressControl('Back');
+  await pressControl('Web View');
 
-  await press('Serve the live page', 'switch');
+  await pressControl('Serve the live page', 'switch');
 
   expect(screen.getByText('This screen ran into a problem')).toBeVisible();
   consoleError.mockRestore();

@@ -5,7 +5,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { openMemoryDatabase } from '../dev/fakes/openMemoryDatabase';
 import '../index';
 import { nativeState } from './support/nativeFakes';
-import { advanceTime, getGauge, press, typeText } from './support/testApp';
+import { advanceTime, getGauge, pressControl, typeText } from './support/testApp';
 import { installFakeTimers } from './support/testPlatform';
 
 function mockAndroidOnlyModule(library) {
@@ -33,18 +33,18 @@ jest.mock('react-native-background-actions', () => mockAndroidOnlyModule({}));
 const isAndroid = Platform.OS === 'android';
 
 async function selectBluetoothAdapter(name) {
-  await press('Scan for adapters');
-  await press(name);
+  await pressControl('Scan for adapters');
+  await pressControl(name);
 }
 
 const SELECT_ADAPTER = {
   BLE: () => selectBluetoothAdapter('BLE adapter'),
   ...(isAndroid && { 'Bluetooth Classic': () => selectBluetoothAdapter('Classic adapter') }),
   async TCP() {
-    await press('Add a Wi-Fi adapter');
+    await pressControl('Add a Wi-Fi adapter');
     typeText('Address', 'adapter.test');
-    await press('Save');
-    await press('Wi-Fi adapter');
+    await pressControl('Save');
+    await pressControl('Wi-Fi adapter');
   },
 };
 
@@ -55,10 +55,10 @@ async function connectReleaseApp(transportName) {
   const [[Root]] = registerRootComponent.mock.calls;
   render(<Root />);
   await advanceTime(500);
-  await press('Get started');
+  await pressControl('Get started');
   await SELECT_ADAPTER[transportName]();
   await advanceTime(2500);
-  await press('Open Dashboard');
+  await pressControl('Open Dashboard');
 }
 
 describe.each(Object.keys(SELECT_ADAPTER))('over %s', (transportName) => {
@@ -90,7 +90,7 @@ test('binds a TCP connection to Wi-Fi on Android only', async () => {
 test('ships no control commands', async () => {
   await connectReleaseApp('BLE');
 
-  await press('Service', 'tab');
+  await pressControl('Service', 'tab');
 
   expect(screen.getAllByText('Needs a command file')).toHaveLength(9);
 });

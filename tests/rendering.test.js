@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import * as PaletteContext from '../src/contexts/PaletteContext';
 import { createTableAdapter } from './support/tableAdapter';
-import { advanceTime, getGauge, launchConnectedApp, openFromMore, press } from './support/testApp';
+import {
+  advanceTime,
+  getGauge,
+  launchConnectedApp,
+  openFromMore,
+  pressControl,
+} from './support/testApp';
 
 jest.mock('../src/contexts/PaletteContext', () => {
   const actual = jest.requireActual('../src/contexts/PaletteContext');
@@ -36,8 +42,8 @@ test('a sample renders neither the Dashboard, its own card nor another gauge', a
 
 test('hidden screens do not render', async () => {
   await launchConnectedApp({ mode: 'drive' });
-  await press('Trip', 'tab');
-  await press('Start trip');
+  await pressControl('Trip', 'tab');
+  await pressControl('Start trip');
   await openFromMore('Settings');
   await advanceTime(1000);
 

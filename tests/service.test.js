@@ -1,33 +1,33 @@
 import { screen } from '@testing-library/react-native';
 import { SIMULATOR_COMMAND_FILE_TEXT } from '../dev/simulator/commandFile';
 import { VEHICLES } from '../dev/simulator/vehicles';
-import { advanceTime, getControl, launchConnectedApp, press } from './support/testApp';
+import { advanceTime, getControl, launchConnectedApp, pressControl } from './support/testApp';
 
 async function openProcedure(title, options) {
   const app = await launchConnectedApp(options);
-  await press('Service', 'tab');
-  await press(title);
+  await pressControl('Service', 'tab');
+  await pressControl(title);
   await advanceTime(500);
   return app;
 }
 
 async function answerStartDialog() {
-  await press('Start');
-  await press('The lever is in Park or Neutral', 'checkbox');
-  await press('The parking brake is set', 'checkbox');
+  await pressControl('Start');
+  await pressControl('The lever is in Park or Neutral', 'checkbox');
+  await pressControl('The parking brake is set', 'checkbox');
 }
 
 async function startProcedure(title) {
   const app = await openProcedure(title);
   await answerStartDialog();
-  await press('Confirm and start');
+  await pressControl('Confirm and start');
   return app;
 }
 
 test('check 8: at 5 km/h, DPF regeneration has Start disabled and the speed condition unchecked', async () => {
   const { setVehicleState } = await openProcedure('DPF regeneration');
   for (const name of [/^Outdoors/, /^No grass/, /^Tailpipe/, /^People/])
-    await press(name, 'checkbox');
+    await pressControl(name, 'checkbox');
   expect(getControl('Start')).toBeEnabled();
 
   setVehicleState({ speedKmh: 5 });
@@ -62,7 +62,7 @@ test('checks the conditions again after the confirmation', async () => {
   setVehicleState({ speedKmh: 5 });
   await advanceTime(300);
 
-  await press('Confirm and start');
+  await pressControl('Confirm and start');
 
   expect(screen.getByText('Not started: a condition is no longer met.')).toBeOnTheScreen();
 });
@@ -70,8 +70,8 @@ test('checks the conditions again after the confirmation', async () => {
 test('asks before leaving a running procedure, and lists the stopped run', async () => {
   await startProcedure('Turbo learn');
 
-  await press('Back');
-  await press('Stop and leave');
+  await pressControl('Back');
+  await pressControl('Stop and leave');
   await advanceTime(500);
 
   expect(screen.getByText(/You stopped it/)).toBeVisible();
@@ -79,11 +79,11 @@ test('asks before leaving a running procedure, and lists the stopped run', async
 
 test('finishing the light controls releases the body module', async () => {
   const { simulation } = await startProcedure('Lights');
-  await press('High beam', 'switch');
+  await pressControl('High beam', 'switch');
   await advanceTime(500);
   expect(simulation.getModel().controls.activeControlId).toBe(0x78);
 
-  await press('Finish');
+  await pressControl('Finish');
   await advanceTime(500);
 
   expect(simulation.getModel().controls.activeControlId).toBeNull();
@@ -96,16 +96,16 @@ describe('without a command file', () => {
     });
     expect(getControl('Start')).toBeDisabled();
     setPickedFile(text);
-    await press('Import a command file');
-    await press('Choose a file');
+    await pressControl('Import a command file');
+    await pressControl('Choose a file');
   }
 
   test('a procedure can start once a previewed file is imported', async () => {
     await chooseFile(SIMULATOR_COMMAND_FILE_TEXT);
     expect(screen.getByText(/^Send AE 71 01 00 00 00 00 00, expect EE 71/)).toBeVisible();
 
-    await press('Import these commands');
-    await press('Back');
+    await pressControl('Import these commands');
+    await pressControl('Back');
     await advanceTime(500);
 
     expect(getControl('Start')).toBeEnabled();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { VEHICLES } from '../dev/simulator/vehicles';
-import { advanceTime, openItemSettings, press, renderApp } from './support/testApp';
+import { advanceTime, openItemSettings, pressControl, renderApp } from './support/testApp';
 import { createTestPlatform } from './support/testPlatform';
 
 describe.each(['1.0.0'])('a database of release %s', (release) => {
@@ -30,8 +30,8 @@ describe.each(['1.0.0'])('a database of release %s', (release) => {
     ['custom items', 'More', ['Custom items'], 'Pan temperature'],
     ['recorded samples', 'More', ['Recordings', /^Today/, 'Replay in Plot'], '676 rpm'],
   ])('keeps its %s', async (_, tabName, buttonNames, expectedText) => {
-    await press(tabName, 'tab');
-    for (const name of buttonNames) await press(name);
+    await pressControl(tabName, 'tab');
+    for (const name of buttonNames) await pressControl(name);
     await advanceTime(500);
 
     expect(screen.getByText(expectedText)).toBeVisible();

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { advanceTime, launchConnectedApp, press } from './support/testApp';
+import { advanceTime, launchConnectedApp, pressControl } from './support/testApp';
 
 const SIXTY_MPH_IN_KMH = 96.56064;
 
@@ -20,8 +20,8 @@ function readRecordSeconds(label) {
 
 async function launchArmedTimer(options) {
   const app = await launchConnectedApp(options);
-  await press('Timers');
-  await press('Arm timer');
+  await pressControl('Timers');
+  await pressControl('Arm timer');
   return app;
 }
 
@@ -48,7 +48,7 @@ test('check 5: the average updates after a second run', async () => {
   const app = await launchArmedTimer();
   await driveRamp(app, 7200);
 
-  await press('Arm timer');
+  await pressControl('Arm timer');
   await driveRamp(app, 8200);
 
   expect(readRecordSeconds('Average')).toBeCloseTo(7.7, 1);
@@ -56,10 +56,10 @@ test('check 5: the average updates after a second run', async () => {
 
 test('keeps timing on another screen', async () => {
   const app = await launchArmedTimer();
-  await press('Back');
+  await pressControl('Back');
 
   await driveRamp(app, 7200);
-  await press('Timers');
+  await pressControl('Timers');
 
   expect(readRecordSeconds('Last')).toBeCloseTo(7.2, 1);
 });
@@ -85,8 +85,8 @@ test('aborts after 10 s without data', async () => {
 test('deletes a saved run', async () => {
   await driveRamp(await launchArmedTimer(), 3000);
 
-  await press('Delete run');
-  await press('Delete');
+  await pressControl('Delete run');
+  await pressControl('Delete');
 
   expect(screen.getByText('No runs yet')).toBeVisible();
 });

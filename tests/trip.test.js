@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { VEHICLES } from '../dev/simulator/vehicles';
-import { advanceTime, launchConnectedApp, press, typeText } from './support/testApp';
+import { advanceTime, launchConnectedApp, pressControl, typeText } from './support/testApp';
 
 test('saves a trip to the history with its estimate flag', async () => {
   const { setVehicleState } = await launchConnectedApp();
   setVehicleState({ speedKmh: 96, engineRpm: 2000, injectionMm3: 25 });
-  await press('Trip', 'tab');
+  await pressControl('Trip', 'tab');
 
-  await press('Start trip');
+  await pressControl('Start trip');
   await advanceTime(30000);
-  await press('Stop and save');
+  await pressControl('Stop and save');
 
   expect(screen.getByText(/^0\.5 mi · 1[89]\.\d mpg$/)).toBeVisible();
   expect(screen.getByText(/gal, estimated/)).toBeVisible();
@@ -19,13 +19,13 @@ test('estimates fuel without an air flow sensor once the engine size is entered'
   await launchConnectedApp({
     vehicle: { ...VEHICLES.sedan, ecus: [{ name: 'engine', pids: [0x0b, 0x0c, 0x0d, 0x0f] }] },
   });
-  await press('Trip', 'tab');
+  await pressControl('Trip', 'tab');
 
-  await press('Open fuel setup');
-  await press('Engine size');
+  await pressControl('Open fuel setup');
+  await pressControl('Engine size');
   typeText('Engine size', '2,4');
-  await press('Save');
-  await press('Back');
+  await pressControl('Save');
+  await pressControl('Back');
   await advanceTime(1500);
 
   expect(screen.getByTestId('tile-fuelRate')).toHaveTextContent(/0\.39 gal\/h/);

@@ -2,11 +2,11 @@ import { setImmediate as waitForIo } from 'node:timers/promises';
 import { act, screen } from '@testing-library/react-native';
 import { requestPage } from './support/loopback';
 import { createTableAdapter } from './support/tableAdapter';
-import { getControl, launchConnectedApp, press } from './support/testApp';
+import { getControl, launchConnectedApp, pressControl } from './support/testApp';
 
 async function switchLivePageOn() {
-  await press('Web View');
-  await press('Serve the live page', 'switch');
+  await pressControl('Web View');
+  await pressControl('Serve the live page', 'switch');
   while (!screen.queryByText(/Access code|could not start/)) await act(() => waitForIo());
 }
 

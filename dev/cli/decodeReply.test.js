@@ -2,13 +2,13 @@ import * as fc from 'fast-check';
 import { formatHexBytes } from '../../src/utils/hex';
 import { decodeReply } from './decodeReply';
 
-function decode(request, reply, options) {
+function decodeExchange(request, reply, options) {
   return decodeReply({ protocol: '6', headers: true, request, reply: `${reply}\r\r>`, ...options });
 }
 
 function decodeValues(...exchange) {
   return Object.fromEntries(
-    decode(...exchange).readings.map(({ itemId, value }) => [itemId, value]),
+    decodeExchange(...exchange).readings.map(({ itemId, value }) => [itemId, value]),
   );
 }
 
@@ -41,14 +41,14 @@ describe('live data', () => {
 
 describe('support bitmaps', () => {
   test('lists the PIDs of each ECU', () => {
-    expect(decode('0120', '7E806412080000001\r7EA06412000018000').supported).toEqual([
+    expect(decodeExchange('0120', '7E806412080000001\r7EA06412000018000').supported).toEqual([
       { ecu: '7E8', ids: ['21', '40'] },
       { ecu: '7EA', ids: ['30', '31'] },
     ]);
   });
 
   test('skips the filler byte of legacy Mode 06', () => {
-    expect(decode('0600', '46 00 FF 40 00 00 00', LEGACY).supported[0].ids).toEqual(['02']);
+    expect(decodeExchange('0600', '46 00 FF 40 00 00 00', LEGACY).supported[0].ids).toEqual(['02']);
   });
 });
 
@@ -59,13 +59,13 @@ describe('trouble codes', () => {
     ['up to the count when padded', '43 01 04 01 AA AA AA', WITHOUT_HEADERS, ['P0401']],
     ['as null when truncated', '43 02 04 01', WITHOUT_HEADERS, null],
   ])('decodes codes %s', (_, reply, options, codes) => {
-    expect(decode('03', reply, options).modules[0].codes).toEqual(codes);
+    expect(decodeExchange('03', reply, options).modules[0].codes).toEqual(codes);
   });
 });
 
 describe('readiness', () => {
   test('decodes the monitors of a gasoline engine', () => {
-    expect(decode('0101', '7E806410181010504').readiness).toEqual({
+    expect(decodeExchange('0101', '7E806410181010504').readiness).toEqual({
       isMilOn: true,
       codeCount: 1,
       ignition: 'spark',
@@ -78,7 +78,7 @@ describe('readiness', () => {
   });
 
   test('merges ECUs of which only one reports a diesel', () => {
-    expect(decode('0101', '7E906410101440000\r7E8064101020C4840').readiness).toEqual({
+    expect(decodeExchange('0101', '7E906410101440000\r7E8064101020C4840').readiness).toEqual({
       isMilOn: false,
       codeCount: 3,
       ignition: 'compression',
@@ -110,11 +110,11 @@ describe('Mode 06', () => {
       { value: 5, unitId: 'count', hasMax: false },
     ],
   ])('decodes %s on CAN', (_, record, expected) => {
-    expect(decode('0685', `7E8 10 0A 46 ${record}`).tests).toMatchObject([expected]);
+    expect(decodeExchange('0685', `7E8 10 0A 46 ${record}`).tests).toMatchObject([expected]);
   });
 
   test('decodes the limit type on a legacy bus', () => {
-    expect(decode('0602', '46 02 85 00 0A 00 14', LEGACY).tests).toMatchObject([
+    expect(decodeExchange('0602', '46 02 85 00 0A 00 14', LEGACY).tests).toMatchObject([
       { componentId: '05', value: 10, min: 20, max: null, result: 'fail' },
     ]);
   });
@@ -128,7 +128,7 @@ test('decodes any positive response without a non-finite number', () => {
       fc.uint8Array({ maxLength: 5 }),
       fc.constantFrom(WITHOUT_HEADERS, LEGACY),
       (request, data, options) => {
-        const decoded = decode(
+        const decoded = decodeExchange(
           request,
           `4${request.slice(1)}${formatHexBytes([...data])}`,
           options,

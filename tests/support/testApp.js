@@ -25,7 +25,7 @@ export function getControl(name, role = 'button') {
 }
 
 /** Presses a control, then audits the resulting screen. */
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   await act(async () => {
     fireEvent.press(getControl(name, role));
   });
@@ -50,14 +50,14 @@ export async function renderApp(platform) {
 export async function launchApp(options) {
   const testPlatform = await createTestPlatform(options);
   await renderApp(testPlatform.platform);
-  await press('Get started');
+  await pressControl('Get started');
   return testPlatform;
 }
 
 export async function selectScannedAdapter({ simulation }) {
-  await press('Scan for adapters');
+  await pressControl('Scan for adapters');
   await advanceTime(STEP_MS);
-  await press(simulation.vehicles.vehicle.name);
+  await pressControl(simulation.vehicles.vehicle.name);
   await advanceWhileShown('Connecting to your vehicle…', 15000);
 }
 
@@ -65,7 +65,7 @@ export async function selectScannedAdapter({ simulation }) {
 export async function launchConnectedApp(options) {
   const testPlatform = await launchApp(options);
   await selectScannedAdapter(testPlatform);
-  await press('Open Dashboard');
+  await pressControl('Open Dashboard');
   await advanceTime(1000);
   return testPlatform;
 }
@@ -76,12 +76,12 @@ export async function openItemSettings(itemId) {
 }
 
 export async function openFromMore(title) {
-  await press('More', 'tab');
-  await press(title);
+  await pressControl('More', 'tab');
+  await pressControl(title);
 }
 
 export async function addGauge(label) {
-  await press('Add gauge');
+  await pressControl('Add gauge');
   typeText('Search', label);
-  await press(label);
+  await pressControl(label);
 }

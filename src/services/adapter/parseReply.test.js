@@ -3,7 +3,7 @@ import { formatMessage } from '../../../dev/simulator/busFrames';
 import { parseReply, parseVoltage } from './parseReply';
 import { PROTOCOLS } from './protocols';
 
-function parse(
+function parseText(
   text,
   { command = '010D', protocolId = 6, hasHeaders = true, allowsPadding = true } = {},
 ) {
@@ -27,20 +27,20 @@ test.each([
   ['a frame of another request', 6, '7E803410582\r7E803410D40\r\r>', '7E8'],
   ['a preceding "response pending"', 6, '7E8037F0178\r7E803410D40\r\r>', '7E8'],
 ])('parses a reply with %s', (_, protocolId, text, ecu) => {
-  expect(parse(text, { protocolId }).messages).toEqual([{ ecu, bytes: [0x41, 0x0d, 0x40] }]);
+  expect(parseText(text, { protocolId }).messages).toEqual([{ ecu, bytes: [0x41, 0x0d, 0x40] }]);
 });
 
 test('verifies the J1850 CRC', () => {
   const options = { command: '0100', protocolId: 2 };
 
-  expect(parse('48 6B 10 41 00 B8 7B 30 10 F4\r>', options).status).toBe('ok');
-  expect(parse('48 6B 10 41 00 B8 7B 31 10 F4\r>', options).status).toBe('malformed');
+  expect(parseText('48 6B 10 41 00 B8 7B 30 10 F4\r>', options).status).toBe('ok');
+  expect(parseText('48 6B 10 41 00 B8 7B 31 10 F4\r>', options).status).toBe('malformed');
 });
 
 test('reassembles interleaved multi-frame messages by sender', () => {
   const text = '7E81008621234010203\r7E91008621234111213\r7E9211415\r7E8210405\r\r>';
 
-  expect(parse(text, { command: '221234' }).messages).toEqual([
+  expect(parseText(text, { command: '221234' }).messages).toEqual([
     { ecu: '7E8', bytes: [0x62, 0x12, 0x34, 0x01, 0x02, 0x03, 0x04, 0x05] },
     { ecu: '7E9', bytes: [0x62, 0x12, 0x34, 0x11, 0x12, 0x13, 0x14, 0x15] },
   ]);
@@ -49,7 +49,7 @@ test('reassembles interleaved multi-frame messages by sender', () => {
 test('reassembles numbered lines without headers', () => {
   const text = '008\r0: 62 12 34 01 02 03\r1: 04 05 00 00\r\r>';
 
-  expect(parse(text, { command: '221234', hasHeaders: false }).messages).toEqual([
+  expect(parseText(text, { command: '221234', hasHeaders: false }).messages).toEqual([
     { ecu: null, bytes: [0x62, 0x12, 0x34, 1, 2, 3, 4, 5] },
   ]);
 });
@@ -57,7 +57,7 @@ test('reassembles numbered lines without headers', () => {
 test('reassembles numbered lines that extended addressing shortens by one byte', () => {
   const text = '008\r0: 62 12 34 01 02\r1: 03 04 05 FF FF FF\r\r>';
 
-  expect(parse(text, { command: '221234', hasHeaders: false }).messages).toEqual([
+  expect(parseText(text, { command: '221234', hasHeaders: false }).messages).toEqual([
     { ecu: null, bytes: [0x62, 0x12, 0x34, 1, 2, 3, 4, 5] },
   ]);
 });
@@ -65,7 +65,7 @@ test('reassembles numbered lines that extended addressing shortens by one byte',
 test('rejects numbered lines of which only the first lacks a byte', () => {
   const text = '008\r0: 62 12 34 01 03\r1: 04 05 FF FF FF FF FF\r\r>';
 
-  expect(parse(text, { command: '221234', hasHeaders: false }).status).toBe('malformed');
+  expect(parseText(text, { command: '221234', hasHeaders: false }).status).toBe('malformed');
 });
 
 test.each([
@@ -93,14 +93,16 @@ test.each([
   ['7E803410582', 'malformed'],
   ['7E8100A410D40000000\r7E82200000000', 'malformed'],
 ])('reports %j as %s, without messages', (text, status) => {
-  expect(parse(`${text}\r\r>`)).toMatchObject({ status, messages: [] });
+  expect(parseText(`${text}\r\r>`)).toMatchObject({ status, messages: [] });
 });
 
 test.each([
   ['CAN', { protocolId: 6 }, '7F2231', 0x31],
   ['Class 2', { protocolId: 2 }, '7F22194012', 0x12],
 ])('reads the negative response code on %s', (_, options, text, code) => {
-  expect(parse(`${text}\r>`, { command: '221940', hasHeaders: false, ...options })).toMatchObject({
+  expect(
+    parseText(`${text}\r>`, { command: '221940', hasHeaders: false, ...options }),
+  ).toMatchObject({
     status: 'negative_response',
     refusals: [{ code }],
   });
@@ -135,7 +137,7 @@ describe('properties', () => {
   test('parses any formatted message back to its bytes', () => {
     fc.assert(
       fc.property(exchanges, ({ message, text, options }) => {
-        expect(parse(`${text}\r\r>`, options).messages[0].bytes).toEqual(message);
+        expect(parseText(`${text}\r\r>`, options).messages[0].bytes).toEqual(message);
       }),
     );
   });
@@ -148,7 +150,7 @@ describe('properties', () => {
         fc.constantFrom(...'0A7F\r>:?ü'),
         ({ message, text, options }, position, character) => {
           const offset = position % text.length;
-          const { messages } = parse(
+          const { messages } = parseText(
             `${text.slice(0, offset)}${character}${text.slice(offset)}\r>`,
             options,
           );
@@ -161,7 +163,7 @@ describe('properties', () => {
   test('never returns altered bytes after truncation', () => {
     fc.assert(
       fc.property(exchanges, fc.nat(), ({ message, text, options }, position) => {
-        const { messages } = parse(`${text.slice(0, position % text.length)}\r>`, options);
+        const { messages } = parseText(`${text.slice(0, position % text.length)}\r>`, options);
         expect([[], [message]]).toContainEqual(messages.map(({ bytes }) => bytes));
       }),
     );
@@ -175,7 +177,7 @@ describe('properties', () => {
         fc.integer({ min: 1, max: 9 }),
         fc.boolean(),
         (text, protocolId, hasHeaders) => {
-          expect(parse(text, { protocolId, hasHeaders }).status).toEqual(expect.any(String));
+          expect(parseText(text, { protocolId, hasHeaders }).status).toEqual(expect.any(String));
         },
       ),
     );

@@ -11,12 +11,12 @@ const ROWS = [
 ];
 const FILE = [HEADER, ...ROWS].join('\n');
 
-function plan(text, existingItems = []) {
+function planFileImport(text, existingItems = []) {
   let itemCount = existingItems.length;
   return planImport(text, { existingItems, createId: () => `item${++itemCount}` });
 }
 
-const listDefinitions = (text) => plan(text).map(({ definition }) => definition);
+const listDefinitions = (text) => planFileImport(text).map(({ definition }) => definition);
 
 test('reads each row into a definition', () => {
   expect(listDefinitions(FILE)).toEqual([
@@ -86,7 +86,7 @@ test.each([
   ['X,X,,VAL{x}+1', 'Circular reference: X → X'],
   ['X,X,221940,A,low,1', '“low” is not a number'],
 ])('skips bad row %# with its line and cause, and keeps the others', (row, cause) => {
-  const entries = plan([HEADER, ROWS[0], '', row, ROWS[1]].join('\n'));
+  const entries = planFileImport([HEADER, ROWS[0], '', row, ROWS[1]].join('\n'));
 
   expect(entries).toMatchObject([
     { status: 'ready' },
@@ -96,7 +96,7 @@ test.each([
 });
 
 test('skips a row that depends on a skipped row through another', () => {
-  const entries = plan('One,,221940,BARO()\nTwo,,,VAL{One},0\nThree,,,VAL{Two},0');
+  const entries = planFileImport('One,,221940,BARO()\nTwo,,,VAL{One},0\nThree,,,VAL{Two},0');
 
   expect(entries.map(({ status }) => status)).toEqual(['skipped', 'skipped', 'skipped']);
 });
@@ -109,7 +109,7 @@ test.each(['X,X,221940,A,0,"4,000"', 'X;X;221940;A;0;4.000'])(
 );
 
 test('importing twice makes no duplicates', () => {
-  expect(plan(FILE, listDefinitions(FILE)).map(({ status }) => status)).toEqual([
+  expect(planFileImport(FILE, listDefinitions(FILE)).map(({ status }) => status)).toEqual([
     'duplicate',
     'duplicate',
   ]);
@@ -119,8 +119,8 @@ test('refuses more than 2,000 rows', () => {
   const createFile = (rowCount) =>
     [HEADER, ...listIndexes(rowCount).map((index) => `Item ${index},,221940,A`)].join('\n');
 
-  expect(plan(createFile(2000))).toHaveLength(2000);
-  expect(() => plan(createFile(2001))).toThrow('more than 2,000 rows');
+  expect(planFileImport(createFile(2000))).toHaveLength(2000);
+  expect(() => planFileImport(createFile(2001))).toThrow('more than 2,000 rows');
 });
 
 test('an exported file imports as the same items, whatever their labels', () => {
@@ -137,7 +137,7 @@ test('arbitrary text never yields a request outside the read services', () => {
   const tokens = fc.constantFrom(',', ',', ',', '"', '\n', 'A', '22', '01', '04', '2E', '19', '0x');
   fc.assert(
     fc.property(fc.string({ unit: tokens, maxLength: 30, size: 'max' }), (text) => {
-      const entries = catchInputError(() => plan(`X,X,${text}`)).value ?? [];
+      const entries = catchInputError(() => planFileImport(`X,X,${text}`)).value ?? [];
       const requests = entries.flatMap(({ definition }) => definition?.request ?? []);
       expect(requests.filter((request) => !/^(01|09|21|22)/.test(request))).toEqual([]);
     }),

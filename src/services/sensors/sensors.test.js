@@ -2,7 +2,7 @@ import { advanceTime, startTestRuntime } from '../../../tests/support/testRuntim
 import { createMotion } from '../../platform/createMotion';
 
 /** Rotates components `first` and `second` of a vector. */
-function rotate(vector, first, second, degrees) {
+function rotateVector(vector, first, second, degrees) {
   const [sine, cosine] = [Math.sin, Math.cos].map((evaluate) =>
     evaluate((degrees * Math.PI) / 180),
   );
@@ -28,8 +28,8 @@ describe.each([
       addListener(listener) {
         const timerId = setInterval(() => {
           const vibrationG = 0.1 * Math.sin(performance.now());
-          const inPhoneFrame = rotate(
-            rotate(rotate(vehicleAcceleration, 0, 1, yaw), 1, 2, pitch),
+          const inPhoneFrame = rotateVector(
+            rotateVector(rotateVector(vehicleAcceleration, 0, 1, yaw), 1, 2, pitch),
             0,
             1,
             roll,

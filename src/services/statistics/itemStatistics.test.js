@@ -2,18 +2,18 @@ import { listIndexes } from '../../utils/collections';
 import { getUnit } from '../../utils/units';
 import { createItemStatistics } from './itemStatistics';
 
-function summarize(values, { windowSize = 20, resolution = 1 } = {}) {
+function summarizeValues(values, { windowSize = 20, resolution = 1 } = {}) {
   const statistics = createItemStatistics(resolution);
   values.forEach(statistics.addValue);
   return statistics.summarize(getUnit('kPa'), windowSize);
 }
 
 test('averages only the latest samples', () => {
-  expect(summarize(listIndexes(2500), { windowSize: 4 }).average).toBe(2497.5);
+  expect(summarizeValues(listIndexes(2500), { windowSize: 4 }).average).toBe(2497.5);
 });
 
 test('divides the observed range into 20 equal bins', () => {
-  const { bins } = summarize([0, 4, 5, 100]);
+  const { bins } = summarizeValues([0, 4, 5, 100]);
 
   expect([bins[0], bins[1], bins[19]]).toEqual([
     { start: 0, end: 5, share: 0.5, cumulativeShare: 0.5 },
@@ -23,13 +23,13 @@ test('divides the observed range into 20 equal bins', () => {
 });
 
 test('fills one bin when all values are equal', () => {
-  expect(summarize([7, 7]).bins.filter(({ share }) => share > 0)).toMatchObject([
+  expect(summarizeValues([7, 7]).bins.filter(({ share }) => share > 0)).toMatchObject([
     { start: 7, share: 1 },
   ]);
 });
 
 test('keeps the distribution when there are too many distinct values to count each', () => {
-  const { bins } = summarize(
+  const { bins } = summarizeValues(
     listIndexes(200000).map((index) => index / 100),
     { resolution: 0.01 },
   );
