@@ -9,7 +9,9 @@ export const MAX_FAILURE_COUNT = 3;
 const PAUSE_DURATION_MS = 30000;
 /** NO DATA costs a full adapter timeout, so a request that keeps returning it is polled slowly. */
 const UNAVAILABLE_PERIOD_MS = 2000;
-const MAX_FALLBACK_COUNT = 2;
+/** When a proven technique fails, link noise is the likelier cause, so it gets more attempts. */
+const MAX_FALLBACK_COUNTS = { unproven: 2, proven: 5 };
+const PROVEN_SUCCESS_COUNT = 10;
 
 export function getTargetKey({ header, request }) {
   return `${header ?? ''}:${request}`;
@@ -42,6 +44,8 @@ export function createPollTarget(item, session) {
     failureCount: 0,
     errorCount: 0,
     fallbackCount: 0,
+    /** Replies to regular attempts since `maxTechnique` was set. */
+    successCount: 0,
     suspendedUntilMs: 0,
   };
 }
@@ -53,15 +57,22 @@ export function isFallbackAttempt(target) {
 
 export function getTechnique(target) {
   if (isFallbackAttempt(target)) return Technique.BROADCAST;
-  return Math.min(target.maxTechnique, target.replyShape ? Technique.BATCHED : Technique.PHYSICAL);
+  if (!target.replyShape) return Math.min(target.maxTechnique, Technique.PHYSICAL);
+  return Math.min(
+    target.maxTechnique,
+    target.errorCount > 0 ? Technique.COUNTED : Technique.BATCHED,
+  );
 }
 
 /** A target that repeatedly answers only the fallback attempt gives up its highest technique. */
 export function recordSuccess(target) {
   target.fallbackCount = isFallbackAttempt(target) ? target.fallbackCount + 1 : 0;
-  if (target.fallbackCount >= MAX_FALLBACK_COUNT) {
+  if (!isFallbackAttempt(target)) target.successCount++;
+  const isProven = target.successCount >= PROVEN_SUCCESS_COUNT;
+  if (target.fallbackCount >= MAX_FALLBACK_COUNTS[isProven ? 'proven' : 'unproven']) {
     target.maxTechnique = Math.max(Technique.BROADCAST, target.maxTechnique - 1);
     target.fallbackCount = 0;
+    target.successCount = 0;
   }
   target.failureCount = 0;
   target.errorCount = 0;
@@ -83,6 +94,11 @@ export function recordError(target, nowMs) {
   if (!isPaused(target)) return null;
   target.suspendedUntilMs = nowMs + PAUSE_DURATION_MS;
   return Condition.PAUSED;
+}
+
+/** An error of a multi-PID request identifies no target, so it leads only to a fallback attempt. */
+export function recordBatchError(target) {
+  target.failureCount = Math.min(target.failureCount + 1, MAX_FAILURE_COUNT - 1);
 }
 
 export function isPaused(target) {

@@ -1,7 +1,13 @@
 import { LinkError, LinkErrorCode } from '../adapter/LinkError';
 import { ReplyStatus } from '../adapter/replyStatus';
 import { buildRequest, extractData, selectMessage } from './pollRequest';
-import { MAX_FAILURE_COUNT, recordError, recordSuccess, recordUnavailable } from './pollTarget';
+import {
+  MAX_FAILURE_COUNT,
+  recordBatchError,
+  recordError,
+  recordSuccess,
+  recordUnavailable,
+} from './pollTarget';
 import { createTimingController } from './timingController';
 
 const MAX_VEHICLE_SILENCE_MS = 5000;
@@ -60,9 +66,9 @@ export function createPoller({ session, bus, clock }) {
       failedPollCount++;
       await checkVehicleLiveness();
       const isUnavailable = !message && UNAVAILABLE_STATUSES.includes(status);
-      targets.forEach((target) =>
-        publishFailure(target, isUnavailable ? recordUnavailable : recordError),
-      );
+      if (isUnavailable) targets.forEach((target) => publishFailure(target, recordUnavailable));
+      else if (targets.length > 1) targets.forEach(recordBatchError);
+      else publishFailure(targets[0], recordError);
       return 0;
     }
 
