@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import * as PaletteContext from '../src/contexts/PaletteContext';
 import { createTableAdapter } from './support/tableAdapter';
 import {
@@ -38,6 +39,48 @@ test('a sample renders neither the Dashboard, its own card nor another gauge', a
     true,
     true,
   ]);
+});
+
+describe('a gauge that is scrolled out of the window', () => {
+  const { getBoundingClientRect } = View.prototype;
+
+  async function launchWithGaugesOutsideWindow() {
+    const testPlatform = await launchConnectedApp(createTableAdapter());
+    getBoundingClientRect.mockReturnValue({ top: -500, bottom: -300 });
+    await advanceTime(200);
+    return testPlatform;
+  }
+
+  afterEach(() => getBoundingClientRect.mockReturnValue({ top: 0, bottom: 0 }));
+
+  test('does not follow its samples', async () => {
+    const { replies } = await launchWithGaugesOutsideWindow();
+
+    replies['010C'] = '41 0C 20 00';
+    await advanceTime(500);
+
+    expect(getGauge('engineSpeed')).toHaveTextContent(/1726 rpm/);
+  });
+
+  test('updates its text once a second, for a screen reader', async () => {
+    const { replies } = await launchWithGaugesOutsideWindow();
+
+    replies['010C'] = '41 0C 20 00';
+    await advanceTime(1000);
+
+    expect(getGauge('engineSpeed')).toHaveTextContent(/2048 rpm/);
+  });
+
+  test('is current as soon as it scrolls, before it enters the window', async () => {
+    const { replies } = await launchWithGaugesOutsideWindow();
+    replies['010C'] = '41 0C 20 00';
+    await advanceTime(300);
+
+    getBoundingClientRect.mockReturnValue({ top: -490, bottom: -290 });
+    await advanceTime(100);
+
+    expect(getGauge('engineSpeed')).toHaveTextContent(/2048 rpm/);
+  });
 });
 
 test('hidden screens do not render', async () => {

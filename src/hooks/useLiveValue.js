@@ -19,12 +19,21 @@ export function useTick(onTick, intervalMs) {
   }, [ticker, intervalMs, isRunning]);
 }
 
+function useRenderRequest() {
+  return useReducer((renderCount) => renderCount + 1, 0)[1];
+}
+
+/** Renders at an interval while the screen is visible. A null interval stops it. */
+export function usePeriodicRender(intervalMs) {
+  useTick(useRenderRequest(), intervalMs);
+}
+
 /**
  * Returns `read()`, and renders again when a periodic check finds a result that is not shallowly
  * equal. The render rate is therefore independent of the sample rate.
  */
 export function useLiveValue(read, intervalMs = READOUT_INTERVAL_MS) {
-  const [, requestRender] = useReducer((renderCount) => renderCount + 1, 0);
+  const requestRender = useRenderRequest();
   const value = read();
   useTick(() => {
     if (!shallowEqual(read(), value)) requestRender();

@@ -1,31 +1,34 @@
 import { StyleSheet, View } from 'react-native';
+import { useReadout } from '../../hooks/useReadout';
 import { formatMultiplier } from '../../utils/formatting';
+import { fitFontSize } from '../../utils/textSize';
 import { AppText } from '../common/AppText';
-import { useReadout } from '../items/ValueText';
+import { FixedSizeText } from '../common/FixedSizeText';
 import { DialFace } from './DialFace';
-import { DIAL_HEIGHT_RATIO } from './dialGeometry';
 import { DialIndicator } from './DialIndicator';
-import { fitFontSize } from '../../utils/gaugeLabels';
 
 function DialReadout({ display, size, isAlarmActive }) {
   const { text, state } = useReadout(display);
   const liveTone = isAlarmActive ? 'error' : undefined;
-  const fontSize = fitFontSize(text, size * 0.44, size * 0.2);
+  const fontSize = fitFontSize(text, size * 0.48, size * 0.2);
   const unitFontSize = Math.max(12, size * 0.068);
   const hasUnit = ['live', 'stale', 'waiting'].includes(state);
   return (
-    <View style={[styles.overlay, { top: size * 0.37 }]}>
-      <AppText
+    <View style={[styles.readout, { top: size * 0.37 }]}>
+      <FixedSizeText
         variant="value"
         tone={state === 'live' ? liveTone : 'secondary'}
-        allowFontScaling={false}
-        style={{ fontSize, lineHeight: size * 0.23 }}
+        isCentered
+        width={size}
+        height={size * 0.23}
+        style={{ fontSize }}
       >
         {text}
-      </AppText>
+      </FixedSizeText>
       <AppText
         variant="caption"
         tone="secondary"
+        isCentered
         allowFontScaling={false}
         style={{ fontSize: unitFontSize }}
       >
@@ -38,26 +41,26 @@ function DialReadout({ display, size, isAlarmActive }) {
 export function AnalogGauge({ display, width, maxDialSize, hasValue, isAlarmActive }) {
   const size = 2 * Math.floor(Math.min(width, maxDialSize) / 2);
   return (
-    <View style={[styles.dial, { width: size, height: size * DIAL_HEIGHT_RATIO }]}>
-      <View style={styles.face}>
-        <DialFace display={display} size={size} />
-      </View>
+    <View style={styles.dial}>
+      <DialFace display={display} size={size} />
       {hasValue && (
         <DialIndicator display={display} size={size} tone={isAlarmActive ? 'error' : 'accent'} />
       )}
       <DialReadout display={display} size={size} isAlarmActive={isAlarmActive} />
-      <View style={[styles.overlay, styles.multiplier]}>
-        <AppText variant="caption" tone="secondary" allowFontScaling={false}>
-          dial {formatMultiplier(display.scaleExponent)}
-        </AppText>
-      </View>
+      <AppText
+        variant="caption"
+        tone="secondary"
+        allowFontScaling={false}
+        style={styles.multiplier}
+      >
+        dial {formatMultiplier(display.scaleExponent)}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   dial: { alignSelf: 'center' },
-  face: { position: 'absolute' },
-  overlay: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
-  multiplier: { bottom: -3 },
+  readout: { position: 'absolute', left: 0, right: 0 },
+  multiplier: { position: 'absolute', bottom: -3, alignSelf: 'center' },
 });

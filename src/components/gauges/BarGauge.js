@@ -14,7 +14,7 @@ const END_ANCHORS = { 0: 'start', 1: 'end' };
 
 /** Fills from the left end, or from the middle of an axis that is symmetric about zero. */
 function BarFill({ display, width, color }) {
-  const fraction = useGaugeFraction(display);
+  const fraction = useGaugeFraction(display, width);
   const origin = display.axis.min === -display.axis.max ? 0.5 : 0;
   const fillStyle = useAnimatedStyle(() => {
     const end = fraction.get();
@@ -33,9 +33,8 @@ function PeakMarker({ display, width }) {
   const backgroundColor = usePalette().tones.warning.color;
   const fraction = usePeakFraction(display);
   if (fraction === null) return null;
-  return (
-    <View style={[styles.peak, { left: Math.max(2, fraction * width - 6), backgroundColor }]} />
-  );
+  const transform = [{ translateX: Math.max(2, fraction * width - 6) }];
+  return <View style={[styles.peak, { transform, backgroundColor }]} />;
 }
 
 export function BarGauge({ display, width, hasValue, isAlarmActive }) {

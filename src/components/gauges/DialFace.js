@@ -2,18 +2,19 @@ import { memo } from 'react';
 import { Path, Svg, Text } from 'react-native-svg';
 import { usePalette } from '../../contexts/PaletteContext';
 import { listIndexes } from '../../utils/collections';
+import { listTickLabels } from '../../utils/gaugeLabels';
 import { computeFraction } from '../../utils/scales';
 import {
   buildArcPath,
   buildTickPath,
+  DIAL_HEIGHT_RATIO,
   getAngle,
   getDialGeometry,
   getPolarPoint,
 } from './dialGeometry';
-import { listTickLabels } from '../../utils/gaugeLabels';
 
 const MIN_LARGE_SIZE = 180;
-const DIAMETER_PER_LABEL_CHARACTER = 8.2;
+const DIAMETER_PER_LABEL_CHARACTER = 8;
 
 /** Lists the `[startFraction, endFraction]` of each part of the axis that is past an alarm limit. */
 function listAlarmZones({ alarmLimits: { low, high }, axis }) {
@@ -33,13 +34,13 @@ export const DialFace = memo(function DialFace({ display, size }) {
   const fontSize = isLarge ? 13 : 10;
   const tickRadius = center - strokeWidth - 3;
   const intervalCount = display.axis.ticks.length - 1;
-  const minorCount = intervalCount * (intervalCount > 5 ? 2 : 5);
+  const minorCount = intervalCount * (intervalCount > 5 ? 2 : 4);
   const minorAngles = listIndexes(minorCount + 1).map((index) => getAngle(index / minorCount));
   const majorAngles = labels.map(({ fraction }) => getAngle(fraction));
   const arc = { fill: 'none', strokeWidth, strokeLinecap: 'round' };
 
   return (
-    <Svg aria-hidden width={size} height={size}>
+    <Svg aria-hidden width={size} height={size * DIAL_HEIGHT_RATIO}>
       <Path {...arc} d={buildArcPath(geometry, getAngle(0), getAngle(1))} stroke={palette.track} />
       {listAlarmZones(display).map(([start, end]) => (
         <Path

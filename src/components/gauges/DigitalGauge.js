@@ -1,11 +1,15 @@
 import { StyleSheet } from 'react-native';
+import { useReadout } from '../../hooks/useReadout';
 import { appendUnit, formatMultiplier } from '../../utils/formatting';
+import { formatValueWithUnit } from '../../utils/itemDisplay';
 import { clamp } from '../../utils/math';
-import { Hint } from '../common/AppText';
+import { FixedSizeText } from '../common/FixedSizeText';
 import { Column, Row } from '../common/Stack';
-import { useReadout } from '../items/ValueText';
 import { GaugeReadout } from './GaugeReadout';
 import { Sparkline } from './Sparkline';
+
+const MIN_FIGURE_WIDTH = 84;
+const FIGURE_CHARACTER_WIDTH = 8;
 
 /** Returns a display of value / 10^scaleExponent, labelled with `unitLabel`. */
 function scaleDisplay(display, unitLabel) {
@@ -23,11 +27,12 @@ function scaleDisplay(display, unitLabel) {
   };
 }
 
-function SecondaryFigure({ display }) {
+function SecondaryFigure({ display, width, hasValue }) {
+  const { text } = useReadout(display);
   return (
-    <Hint numberOfLines={1} allowFontScaling={false}>
-      {appendUnit(useReadout(display).text, display.unit.label)}
-    </Hint>
+    <FixedSizeText variant="detail" tone="secondary" width={width} height={19}>
+      {hasValue ? appendUnit(text, display.unit.label) : formatMultiplier(display.scaleExponent)}
+    </FixedSizeText>
   );
 }
 
@@ -39,17 +44,17 @@ export function DigitalGauge({ display, width, hasValue, isAlarmActive }) {
     ? scaleDisplay(display, `${multiplier} ${display.unit.label}`)
     : display;
   const secondaryDisplay = isManual ? display : scaleDisplay(display, multiplier);
+  const figureLength = formatValueWithUnit(display.item.max, secondaryDisplay).length;
+  const figureWidth = clamp(figureLength * FIGURE_CHARACTER_WIDTH, MIN_FIGURE_WIDTH, width);
 
   return (
     <Column gap={6}>
       <GaugeReadout display={primaryDisplay} width={width} isAlarmActive={isAlarmActive} />
-      <Row gap={4} style={styles.footer}>
-        <Column isFlexible>
-          {hasValue ? <SecondaryFigure display={secondaryDisplay} /> : <Hint>{multiplier}</Hint>}
-        </Column>
+      <Row gap={0} style={styles.footer}>
+        <SecondaryFigure display={secondaryDisplay} width={figureWidth} hasValue={hasValue} />
         <Sparkline
           display={display}
-          width={Math.max(24, width - 84)}
+          width={width - figureWidth}
           tone={isAlarmActive ? 'error' : 'accent'}
         />
       </Row>

@@ -4,6 +4,7 @@ import { RADIUS } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useLiveValue } from '../../hooks/useLiveValue';
+import { useReadingState } from '../../hooks/useReadout';
 import { useServiceState } from '../../hooks/useServiceState';
 import { formatMultiplier, formatRate } from '../../utils/formatting';
 import { Hint } from '../common/AppText';
@@ -12,7 +13,7 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
-import { Gauge, useReadingState } from './Gauge';
+import { Gauge } from './Gauge';
 
 const PADDING = 12;
 const BORDER_WIDTH = 1.5;

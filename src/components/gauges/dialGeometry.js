@@ -6,7 +6,9 @@ export const DIAL_HEIGHT_RATIO = 0.84;
 
 export function getDialGeometry(size) {
   const strokeWidth = Math.round(size * 0.064);
-  return { size, center: size / 2, strokeWidth, radius: (size - strokeWidth) / 2 };
+  const radius = (size - strokeWidth) / 2;
+  const trackLength = (radius * SWEEP_ANGLE * Math.PI) / 180;
+  return { size, center: size / 2, strokeWidth, radius, trackLength };
 }
 
 export function getAngle(fraction) {

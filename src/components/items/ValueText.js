@@ -1,41 +1,43 @@
 import { StyleSheet } from 'react-native';
-import { useServices } from '../../contexts/ServicesContext';
-import { useLiveValue } from '../../hooks/useLiveValue';
-import { formatReading } from '../../utils/itemDisplay';
+import { estimateTextWidth, fitFontSize } from '../../utils/textSize';
 import { AppText } from '../common/AppText';
+import { FixedSizeText } from '../common/FixedSizeText';
 
-/** A bold figure with its unit in small type. Words and dashes get no unit. */
-export function ValueText({ text, unitLabel, fontSize = 24, lineHeight, tone, ...props }) {
+const UNIT_CHARACTER_WIDTH = 7.5;
+const LINE_HEIGHT_RATIO = 1.2;
+
+function estimateUnitWidth(unitLabel) {
+  return (unitLabel.length + 1) * UNIT_CHARACTER_WIDTH;
+}
+
+/** Returns the `width` at which a ValueText shows `text` at `fontSize`. */
+export function estimateValueWidth(text, unitLabel, fontSize) {
+  return Math.ceil(estimateTextWidth(text, fontSize) + estimateUnitWidth(unitLabel));
+}
+
+/** A bold figure with its unit in small type, sized to fit `width`. Words and dashes get no unit. */
+export function ValueText({ text, unitLabel, width, maxFontSize, tone, textAlign }) {
   const isNumber = /\d/.test(text);
+  const hasUnit = isNumber && Boolean(unitLabel);
+  const figureWidth = hasUnit ? Math.max(width - estimateUnitWidth(unitLabel), width / 2) : width;
   return (
-    <AppText
+    <FixedSizeText
       variant="value"
       tone={isNumber ? tone : 'secondary'}
-      numberOfLines={1}
-      style={[styles.value, { fontSize, lineHeight }]}
-      {...props}
+      width={width}
+      height={Math.ceil(maxFontSize * LINE_HEIGHT_RATIO)}
+      style={{ fontSize: fitFontSize(text, figureWidth, maxFontSize), textAlign }}
     >
       {text}
-      {isNumber && Boolean(unitLabel) && (
-        <AppText variant="caption" tone="secondary" style={styles.unit} {...props}>
-          {' '}
-          {unitLabel}
+      {hasUnit && (
+        <AppText variant="caption" tone="secondary" allowFontScaling={false} style={styles.unit}>
+          {` ${unitLabel}`}
         </AppText>
       )}
-    </AppText>
+    </FixedSizeText>
   );
 }
 
-/** Returns the current `{ text, state }` of an item, updated at the readout rate. */
-export function useReadout(display) {
-  const { bus } = useServices();
-  return useLiveValue(() => {
-    const reading = bus.getReading(display.item.id);
-    return { text: formatReading(reading, display), state: reading.state };
-  });
-}
-
 const styles = StyleSheet.create({
-  value: { flexShrink: 0 },
   unit: { fontSize: 14, fontWeight: '400' },
 });

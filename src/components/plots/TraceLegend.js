@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TRACE_TONES } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useLiveValue } from '../../hooks/useLiveValue';
@@ -12,9 +12,13 @@ import { IconButton } from '../common/Button';
 import { ListCard } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
-import { ValueText } from '../items/ValueText';
+import { estimateValueWidth, ValueText } from '../items/ValueText';
 
 const RANGE_INTERVAL_MS = 500;
+const VALUE_FONT_SIZE = 19;
+const MAX_VALUE_FONT_SCALE = 1.2;
+/** Fits the words that replace a value, such as "Paused". */
+const MIN_VALUE_WIDTH = 72;
 
 function VisibleRange({ source, view, display: { item, unit, decimalCount } }) {
   const text = useLiveValue(() => {
@@ -32,11 +36,19 @@ function TraceValue({ view, display }) {
     const reading = view.getReading(display.item.id);
     return { text: formatReading(reading, display), isLive: reading.state === 'live' };
   });
+  const { axis, unit, decimalCount } = display;
+  const fontSize =
+    VALUE_FONT_SIZE * Math.min(useWindowDimensions().fontScale, MAX_VALUE_FONT_SCALE);
+  const axisEndWidths = [axis.min, axis.max].map((value) =>
+    estimateValueWidth(formatNumber(value, decimalCount), unit.label, fontSize),
+  );
   return (
     <ValueText
       text={text}
-      unitLabel={display.unit.label}
-      fontSize={19}
+      unitLabel={unit.label}
+      width={Math.max(MIN_VALUE_WIDTH, ...axisEndWidths)}
+      maxFontSize={fontSize}
+      textAlign="right"
       tone={isLive ? undefined : 'secondary'}
     />
   );

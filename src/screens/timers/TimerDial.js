@@ -1,8 +1,8 @@
 import { AppText, Hint } from '../../components/common/AppText';
 import { ProgressRing } from '../../components/common/Progress';
-import { useReadout } from '../../components/items/ValueText';
 import { useLayout } from '../../hooks/useLayout';
 import { useLiveValue } from '../../hooks/useLiveValue';
+import { useReadout } from '../../hooks/useReadout';
 import { useServiceState } from '../../hooks/useServiceState';
 import { appendUnit } from '../../utils/formatting';
 import { formatValueWithUnit } from '../../utils/itemDisplay';
