@@ -4,7 +4,10 @@ import { useTick } from './useLiveValue';
 
 const MEASURE_INTERVAL_MS = 100;
 
-/** Returns false while the view of `viewRef` is at rest above or below the window. */
+/**
+ * Returns false while the view of `viewRef` is above or below the window. It measures at an
+ * interval, because a view also moves without a scroll or layout event of its own.
+ */
 export function useIsInWindow(viewRef) {
   const windowHeight = useWindowDimensions().height;
   const [isInWindow, setIsInWindow] = useState(true);
@@ -13,9 +16,9 @@ export function useIsInWindow(viewRef) {
   useTick(() => {
     const { top, bottom } = viewRef.current.getBoundingClientRect();
     // A view that moves may enter the window before the next measurement.
-    const isMoving = top !== previousTopRef.current;
+    const margin = top === previousTopRef.current ? 0 : windowHeight;
     previousTopRef.current = top;
-    setIsInWindow(isMoving || (bottom >= 0 && top <= windowHeight));
+    setIsInWindow(bottom >= -margin && top <= windowHeight + margin);
   }, MEASURE_INTERVAL_MS);
 
   return isInWindow;

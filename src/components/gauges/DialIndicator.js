@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Path, Svg } from 'react-native-svg';
@@ -81,7 +82,7 @@ function Needle({ geometry: { center, strokeWidth }, fraction }) {
 }
 
 /** The moving part of an analog gauge: its fill, peak marker and needle. */
-export function DialIndicator({ display, size, tone }) {
+export const DialIndicator = memo(function DialIndicator({ display, size, tone }) {
   const { color } = usePalette().tones[tone];
   const geometry = getDialGeometry(size);
   const fraction = useGaugeFraction(display, geometry.trackLength);
@@ -95,7 +96,7 @@ export function DialIndicator({ display, size, tone }) {
       <Needle geometry={geometry} fraction={fraction} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   clip: { position: 'absolute', top: 0, overflow: 'hidden', transformOrigin: 'left' },

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { Svg } from 'react-native-svg';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -30,9 +31,12 @@ export function Sparkline({ display: { item, unit, axis: gaugeAxis }, width, ton
     return buildTracePaths(series, points, { window, axis, unit, width, height: HEIGHT }).line;
   }, REFRESH_INTERVAL_MS);
 
+  // The SVG is out of the layout flow, so a new path does not lay out the views around it.
   return (
-    <Svg aria-hidden width={width} height={HEIGHT}>
-      <TracePath d={path} stroke={usePalette().tones[tone].color} />
-    </Svg>
+    <View aria-hidden style={{ width, height: HEIGHT }}>
+      <Svg width={width} height={HEIGHT} style={StyleSheet.absoluteFill}>
+        <TracePath d={path} stroke={usePalette().tones[tone].color} />
+      </Svg>
+    </View>
   );
 }
