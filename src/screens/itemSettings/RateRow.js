@@ -9,8 +9,9 @@ const RATE_STEPS_HZ = [0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 30, 40, 50];
 export function RateRow({ display, text, error, onChange }) {
   const { bus } = useServices();
   const subtitle = useLiveValue(() => {
+    if (!bus.getFreshSample(display.item.id)) return 'No live data';
     const measuredRateHz = bus.getMeasuredRateHz(display.item.id);
-    return measuredRateHz === null ? 'No live data' : `Measured ${formatRate(measuredRateHz)}`;
+    return measuredRateHz === null ? 'Measuring…' : `Measured ${formatRate(measuredRateHz)}`;
   }, 1000);
 
   function renderStepButton(icon, label, rateHz) {

@@ -5,6 +5,8 @@ const MIN_STALE_AGE_MS = 2000;
 const STALE_PERIOD_COUNT = 3;
 /** Time constant of the moving average of an item's sample interval. */
 const RATE_AVERAGING_MS = 2000;
+/** The first polls of an item come in a burst, so a shorter average overstates its rate. */
+const MIN_RATE_MEASUREMENT_MS = 1000;
 
 /** Reasons why an item has no value. `text` is displayed in its stead. */
 export const Condition = {
@@ -133,7 +135,7 @@ export function createSampleBus(clock) {
 
   function getMeasuredRateHz(itemId) {
     const { intervalSumMs, intervalWeight } = getChannel(itemId);
-    return getFreshSample(itemId) && intervalSumMs > 0
+    return getFreshSample(itemId) && intervalSumMs >= MIN_RATE_MEASUREMENT_MS
       ? (1000 * intervalWeight) / intervalSumMs
       : null;
   }

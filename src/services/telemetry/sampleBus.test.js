@@ -20,6 +20,17 @@ test.each([
   expect(bus.getReading('speed')).toEqual({ state: 'stale', value: 50 });
 });
 
+test.each([
+  ['is unknown after a short burst', [0, 15, 115], null],
+  ['is known after a second of samples', [0, 500, 1000, 1500], 2],
+])('the measured rate %s', (_, timestampsMs, expectedRateHz) => {
+  const { bus } = createBus();
+
+  timestampsMs.forEach((timestampMs) => bus.publish('speed', timestampMs, 50));
+
+  expect(bus.getMeasuredRateHz('speed')).toBe(expectedRateHz);
+});
+
 test('an item without a sample has no value', () => {
   expect(createBus().bus.getReading('speed')).toEqual({ state: 'waiting', text: '—' });
 });
