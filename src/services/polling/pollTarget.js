@@ -12,6 +12,8 @@ const UNAVAILABLE_PERIOD_MS = 2000;
 /** When a proven technique fails, link noise is the likelier cause, so it gets more attempts. */
 const MAX_FALLBACK_COUNTS = { unproven: 2, proven: 5 };
 const PROVEN_SUCCESS_COUNT = 10;
+/** After this many replies, a target retries a proven technique that it gave up. */
+const RETRY_SUCCESS_COUNT = 100;
 
 export function getTargetKey({ header, request }) {
   return `${header ?? ''}:${request}`;
@@ -39,6 +41,8 @@ export function createPollTarget(item, session) {
     ...getAddress(item, session),
     items: [],
     maxTechnique: Technique.BATCHED,
+    /** The highest proven technique that was given up, or null. */
+    retryTechnique: null,
     /** `{ dataLength, frameCount, messageCount }` of a reply that no response count cut short. */
     replyShape: null,
     failureCount: 0,
@@ -64,15 +68,21 @@ export function getTechnique(target) {
   );
 }
 
+function setMaxTechnique(target, maxTechnique) {
+  Object.assign(target, { maxTechnique, fallbackCount: 0, successCount: 0 });
+}
+
 /** A target that repeatedly answers only the fallback attempt gives up its highest technique. */
 export function recordSuccess(target) {
   target.fallbackCount = isFallbackAttempt(target) ? target.fallbackCount + 1 : 0;
   if (!isFallbackAttempt(target)) target.successCount++;
   const isProven = target.successCount >= PROVEN_SUCCESS_COUNT;
   if (target.fallbackCount >= MAX_FALLBACK_COUNTS[isProven ? 'proven' : 'unproven']) {
-    target.maxTechnique = Math.max(Technique.BROADCAST, target.maxTechnique - 1);
-    target.fallbackCount = 0;
-    target.successCount = 0;
+    if (isProven) target.retryTechnique ??= target.maxTechnique;
+    setMaxTechnique(target, Math.max(Technique.BROADCAST, target.maxTechnique - 1));
+  } else if (target.retryTechnique !== null && target.successCount >= RETRY_SUCCESS_COUNT) {
+    setMaxTechnique(target, target.retryTechnique);
+    target.retryTechnique = null;
   }
   target.failureCount = 0;
   target.errorCount = 0;

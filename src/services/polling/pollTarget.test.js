@@ -9,13 +9,17 @@ import {
   Technique,
 } from './pollTarget';
 
+function recordSuccesses(target, count) {
+  for (let index = 0; index < count; index++) recordSuccess(target);
+}
+
 function createAnsweredTarget(successCount) {
   const target = createPollTarget(
     { request: '010C' },
     { protocol: PROTOCOLS[6], capabilities: {} },
   );
   target.replyShape = { dataLength: 2, frameCount: 1, messageCount: 1 };
-  for (let index = 0; index < successCount; index++) recordSuccess(target);
+  recordSuccesses(target, successCount);
   return target;
 }
 
@@ -56,4 +60,27 @@ test.each([
   recordFallbacks(target, fallbackCount);
 
   expect(getTechnique(target)).toBe(expectedTechnique);
+});
+
+test.each([
+  ['retries proven batching after 100 replies without it', 20, 5, Technique.BATCHED],
+  ['does not retry batching that never worked', 1, 2, Technique.COUNTED],
+])('%s', (_, successCount, fallbackCount, expectedTechnique) => {
+  const target = createAnsweredTarget(successCount);
+  recordFallbacks(target, fallbackCount);
+
+  recordSuccesses(target, 100);
+
+  expect(getTechnique(target)).toBe(expectedTechnique);
+});
+
+test('does not retry batching again after a retry failed', () => {
+  const target = createAnsweredTarget(20);
+  recordFallbacks(target, 5);
+  recordSuccesses(target, 100);
+
+  recordFallbacks(target, 2);
+  recordSuccesses(target, 100);
+
+  expect(getTechnique(target)).toBe(Technique.COUNTED);
 });
