@@ -139,3 +139,13 @@ test('keeps the order of gauges across launches', async () => {
 
   expect(screen.getAllByTestId(/^gauge-/)[0]).toBe(getGauge('vehicleSpeed'));
 });
+
+test('the gauge picker closes after its exit animation', async () => {
+  await launchConnectedApp();
+  await pressControl('Add gauge');
+
+  await pressControl('Close');
+  await advanceTime(300);
+
+  expect(screen.queryByLabelText('Search')).toBeNull();
+});

@@ -21,7 +21,7 @@ describe.each(['1.0.0'])('a database of release %s', (release) => {
 
   test.each([
     ['pages', 'Dashboard', [], 'Towing'],
-    ['timer runs', 'Dashboard', ['Timers'], /^0–60 mph · Today/],
+    ['timer runs', 'Dashboard', ['Timers'], /\d s · 0–60 mph$/],
     ['trips', 'Trip', [], '0.5 mi · 18.8 mpg'],
     ['snapshots', 'Emissions', ['Snapshots'], '3 tests · 1 failing'],
     ['procedure runs', 'Service', [], /The module answered every step/],

@@ -1,6 +1,13 @@
 import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { ENTRY_SPRING, GAP, RADIUS } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useLayout } from '../../hooks/useLayout';
@@ -9,10 +16,11 @@ import { IconButton } from './Button';
 import { Column, Row } from './Stack';
 
 const SLIDE_DISTANCE = 240;
+const EXIT_TIMING = { duration: 200, easing: Easing.in(Easing.quad) };
 export const SHEET_PADDING = 20;
 
 /** A dimmed modal layer. Android's back button calls `onClose`. */
-export function Overlay({ onClose, onBackdropPress, style, children }) {
+export function Overlay({ onClose, onBackdropPress, backdropStyle, style, children }) {
   const backgroundColor = usePalette().backdrop;
   return (
     <Modal
@@ -22,12 +30,9 @@ export function Overlay({ onClose, onBackdropPress, style, children }) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        style={[StyleSheet.absoluteFill, { backgroundColor }]}
-        onPress={onBackdropPress}
-      />
+      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor }, backdropStyle]}>
+        <Pressable aria-hidden tabIndex={-1} style={styles.fullHeight} onPress={onBackdropPress} />
+      </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={[styles.overlay, style]}>
         {children}
       </KeyboardAvoidingView>
@@ -41,13 +46,22 @@ export function Overlay({ onClose, onBackdropPress, style, children }) {
  */
 export function Sheet({ title, onClose, hasOwnList, ignoresBackdrop, footer, children }) {
   const palette = usePalette();
-  const { insets } = useLayout();
+  const { insets, height: windowHeight } = useLayout();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / windowHeight }));
   useEffect(
     () => offset.set(withSpring(0, { ...ENTRY_SPRING, overshootClamping: true })),
     [offset],
   );
+
+  function dismissSheet() {
+    offset.set(
+      withTiming(windowHeight, EXIT_TIMING, (isFinished) => {
+        if (isFinished) scheduleOnRN(onClose);
+      }),
+    );
+  }
 
   const frameStyle = {
     backgroundColor: palette.card,
@@ -56,8 +70,9 @@ export function Sheet({ title, onClose, hasOwnList, ignoresBackdrop, footer, chi
   };
   return (
     <Overlay
-      onClose={onClose}
-      onBackdropPress={ignoresBackdrop ? undefined : onClose}
+      onClose={dismissSheet}
+      onBackdropPress={ignoresBackdrop ? undefined : dismissSheet}
+      backdropStyle={backdropStyle}
       style={styles.bottomAligned}
     >
       <Animated.View
@@ -68,7 +83,7 @@ export function Sheet({ title, onClose, hasOwnList, ignoresBackdrop, footer, chi
             <AppText role="heading" variant="section" style={styles.fullHeight}>
               {title}
             </AppText>
-            <IconButton icon="close" tone="neutral" label="Close" onPress={onClose} />
+            <IconButton icon="close" tone="neutral" label="Close" onPress={dismissSheet} />
           </Row>
         )}
         {hasOwnList ? (

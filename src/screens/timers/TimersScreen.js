@@ -41,8 +41,8 @@ function RunRow({ run, isBest }) {
     <ListRow
       icon={isBest ? 'trophy' : 'timer-outline'}
       tone={isBest ? 'warning' : 'accent'}
-      title={formatSeconds(run.elapsedMs) + trapText}
-      subtitle={`${run.name} · ${formatDateTime(run.createdAt)}`}
+      title={`${formatSeconds(run.elapsedMs)}${trapText} · ${run.name}`}
+      subtitle={formatDateTime(run.createdAt)}
       trailing={isBest && <Badge text="Best" tone="warning" />}
       actions={<DeleteButton subject="run" onConfirm={() => timers.runs.remove(run.id)} />}
     />

@@ -5,18 +5,26 @@ import { Row } from '../../../components/common/Stack';
 import { Touchable } from '../../../components/common/Touchable';
 import { usePalette } from '../../../contexts/PaletteContext';
 import { useServices } from '../../../contexts/ServicesContext';
+import { useLayout } from '../../../hooks/useLayout';
 import { listIndexes } from '../../../utils/collections';
 import { appendUnit, formatNumber, formatSignedNumber } from '../../../utils/formatting';
 import { PanelCard } from '../PanelCard';
 import { useCompletedRuns } from '../useProcedures';
 
 const CYLINDERS = listIndexes(8).map((index) => index + 1);
-const MAX_BAR_HEIGHT = 72;
+/** In less width than this, eight columns are too narrow to press. */
+const MIN_SINGLE_ROW_WIDTH = 320;
+const SINGLE_ROW_LAYOUT = { width: '12%', maxBarHeight: 72 };
+const DOUBLE_ROW_LAYOUT = { width: '24%', maxBarHeight: 30 };
+/** The height of a column without its bar. */
+const COLUMN_BASE_HEIGHT = 64;
 /** Older results were measured under other conditions, so they are not compared. */
 const COMPARISON_PERIOD_MS = 2 * 3600000;
 
 function CylinderColumn({ cylinder, valueText, fraction, isSelected, ...touchProps }) {
   const palette = usePalette();
+  const { width, maxBarHeight } =
+    useLayout().cardContentWidth >= MIN_SINGLE_ROW_WIDTH ? SINGLE_ROW_LAYOUT : DOUBLE_ROW_LAYOUT;
   const barColor =
     fraction > 0 ? palette.tones[isSelected ? 'warning' : 'accent'].color : palette.track;
   return (
@@ -24,7 +32,7 @@ function CylinderColumn({ cylinder, valueText, fraction, isSelected, ...touchPro
       role="radio"
       label={`Cylinder ${cylinder}`}
       aria-checked={isSelected}
-      style={styles.column}
+      style={[styles.column, { width, height: COLUMN_BASE_HEIGHT + maxBarHeight }]}
       {...touchProps}
     >
       <AppText variant="caption" tone="secondary" allowFontScaling={false}>
@@ -33,7 +41,7 @@ function CylinderColumn({ cylinder, valueText, fraction, isSelected, ...touchPro
       <View
         style={[
           styles.bar,
-          { height: Math.max(3, fraction * MAX_BAR_HEIGHT), backgroundColor: barColor },
+          { height: Math.max(3, fraction * maxBarHeight), backgroundColor: barColor },
         ]}
       />
       <View
@@ -87,7 +95,7 @@ export function CylinderDropPanel({ procedure, run, cylinder, onSelectCylinder }
           { label: 'Fuel change', value: appendUnit(formatSignedNumber(fuelChangeMm3, 1), 'mm³') },
         ]}
       />
-      <Row role="radiogroup" aria-label="Cylinder" gap={0}>
+      <Row role="radiogroup" aria-label="Cylinder" gap={0} style={styles.columns}>
         {CYLINDERS.map((number, index) => (
           <CylinderColumn
             key={number}
@@ -110,9 +118,9 @@ export function CylinderDropPanel({ procedure, run, cylinder, onSelectCylinder }
 }
 
 const styles = StyleSheet.create({
+  columns: { flexWrap: 'wrap', rowGap: 6 },
   column: {
-    flex: 1,
-    height: MAX_BAR_HEIGHT + 64,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 5,
