@@ -17,6 +17,10 @@ const appProject = {
 
 module.exports = {
   testTimeout: 60_000,
+  // `npm run test:safety` fails on any untested branch of the code that controls a vehicle.
+  collectCoverageFrom: ['src/services/procedures/**/*.js', '!**/{commandFile,procedureCatalog}.js'],
+  coverageReporters: ['text'],
+  coverageThreshold: { global: { branches: 100 } },
   projects: [
     {
       displayName: 'logic',
