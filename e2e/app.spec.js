@@ -119,3 +119,19 @@ test('check 11: a second tab is refused with the wrong code and shows live value
 
   await expect(viewer.getByRole('article').first()).toContainText(/Engine speed\s+\d+ rpm/);
 });
+
+test('a gauge animates only while it is scrolled into the window', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await connectVehicle(page);
+  const gauge = page.getByTestId('gauge-engineSpeed');
+  const getNeedleStyle = () => gauge.getByTestId('needle').getAttribute('style');
+  await getControl(page, 'Add gauge').evaluate((element) => element.scrollIntoView());
+  await page.waitForTimeout(2000);
+  const pausedStyle = await getNeedleStyle();
+  await page.waitForTimeout(1000);
+  expect(await getNeedleStyle()).toBe(pausedStyle);
+
+  await gauge.scrollIntoViewIfNeeded();
+
+  await expect.poll(getNeedleStyle).not.toBe(pausedStyle);
+});

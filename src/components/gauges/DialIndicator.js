@@ -78,7 +78,7 @@ function Needle({ geometry: { center, strokeWidth }, fraction }) {
     transformOrigin: [NEEDLE_WIDTH / 2, center + NEEDLE_OVERHANG, 0],
     backgroundColor: usePalette().text,
   };
-  return <Animated.View style={[styles.marker, shape, rotationStyle]} />;
+  return <Animated.View testID="needle" style={[styles.marker, shape, rotationStyle]} />;
 }
 
 /** The moving part of an analog gauge: its fill, peak marker and needle. */
