@@ -1,9 +1,12 @@
 import { useEffect, useReducer, useRef } from 'react';
 import { shallowEqual } from 'react-redux';
+import { useIsOffscreen } from '../contexts/OffscreenContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useIsVisible } from '../contexts/VisibilityContext';
 
 const READOUT_INTERVAL_MS = 100;
+/** Text outside the window does not stop altogether, because a screen reader still reads it. */
+const OFFSCREEN_INTERVAL_MS = 1000;
 
 /** Calls `onTick` at an interval while the screen is visible. A null interval stops it. */
 export function useTick(onTick, intervalMs) {
@@ -19,24 +22,16 @@ export function useTick(onTick, intervalMs) {
   }, [ticker, intervalMs, isRunning]);
 }
 
-function useRenderRequest() {
-  return useReducer((renderCount) => renderCount + 1, 0)[1];
-}
-
-/** Renders at an interval while the screen is visible. A null interval stops it. */
-export function usePeriodicRender(intervalMs) {
-  useTick(useRenderRequest(), intervalMs);
-}
-
 /**
  * Returns `read()`, and renders again when a periodic check finds a result that is not shallowly
  * equal. The render rate is therefore independent of the sample rate.
  */
 export function useLiveValue(read, intervalMs = READOUT_INTERVAL_MS) {
-  const requestRender = useRenderRequest();
+  const [, requestRender] = useReducer((renderCount) => renderCount + 1, 0);
+  const tickIntervalMs = useIsOffscreen() ? OFFSCREEN_INTERVAL_MS : intervalMs;
   const value = read();
   useTick(() => {
     if (!shallowEqual(read(), value)) requestRender();
-  }, intervalMs);
+  }, tickIntervalMs);
   return value;
 }

@@ -9,9 +9,11 @@ import { useLiveValue } from '../../hooks/useLiveValue';
 import { useServiceState } from '../../hooks/useServiceState';
 import { selectVehicle } from '../../store/vehiclesSlice';
 import { AppText } from '../common/AppText';
+import { FixedSizeText } from '../common/FixedSizeText';
 import { Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 
+const LINE_HEIGHT = 18;
 const STATUSES = {
   disconnected: { text: 'Connect', tone: 'neutral' },
   failed: { text: 'Not connected', tone: 'warning' },
@@ -27,16 +29,17 @@ export function ConnectionChip() {
   const { text: statusText, tone } = STATUSES[useServiceState(connection, ({ status }) => status)];
   const vehicle = useSelector(selectVehicle);
   const voltage = useLiveValue(() => bus.getFreshSample('adapterVoltage')?.value.toFixed(1), 1000);
-  const text = statusText ?? formatVehicleName(vehicle) + (voltage ? ` · ${voltage} V` : '');
+  const text = statusText ?? formatVehicleName(vehicle);
+  const voltageText = voltage && !statusText ? `· ${voltage} V` : '';
 
   return (
     <Touchable
-      label={`Connection: ${text}`}
+      label={`Connection: ${text} ${voltageText}`.trim()}
       style={styles.target}
       onPress={() => navigation.navigate('Connect')}
     >
       <Row
-        gap={7}
+        gap={0}
         style={[
           styles.chip,
           { backgroundColor: palette.card, borderColor: palette.tones.accent.color },
@@ -51,6 +54,17 @@ export function ConnectionChip() {
         >
           {text}
         </AppText>
+        {Boolean(voltageText) && (
+          <FixedSizeText
+            variant="control"
+            isCentered
+            allowFontScaling
+            width={55}
+            height={LINE_HEIGHT}
+          >
+            {voltageText}
+          </FixedSizeText>
+        )}
       </Row>
     </Touchable>
   );
@@ -65,6 +79,6 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     boxShadow: '0 0 6px #007AFF55',
   },
-  dot: { width: 8, height: 8, borderRadius: 4 },
-  text: { flexShrink: 1 },
+  dot: { width: 8, height: 8, marginRight: 7, borderRadius: 4 },
+  text: { flexShrink: 1, lineHeight: LINE_HEIGHT },
 });

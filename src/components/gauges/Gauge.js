@@ -1,36 +1,33 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsVisible, VisibilityContext } from '../../contexts/VisibilityContext';
+import { OffscreenContext } from '../../contexts/OffscreenContext';
 import { useIsInWindow } from '../../hooks/useIsInWindow';
-import { usePeriodicRender } from '../../hooks/useLiveValue';
 import { useReadingState } from '../../hooks/useReadout';
 import { AnalogGauge } from './AnalogGauge';
 import { BarGauge } from './BarGauge';
 import { DigitalGauge } from './DigitalGauge';
 
 const GAUGES_BY_STYLE = { analog: AnalogGauge, digital: DigitalGauge, bar: BarGauge };
-/** A screen reader also reads the gauges that are outside the window. */
-const OFFSCREEN_RENDER_INTERVAL_MS = 1000;
 
-/**
- * A live gauge in its configured style. Props: `width`, `maxDialSize` and `isAlarmActive`. It does
- * not animate while it is scrolled out of the window.
- */
-export function Gauge({ display, ...props }) {
+/** A view that tells its children when it is scrolled out of the window, without rendering them. */
+function WindowAwareView({ style, children }) {
   const viewRef = useRef(null);
   const isInWindow = useIsInWindow(viewRef);
-  const isScreenVisible = useIsVisible();
-  const state = useReadingState(display.item.id);
-  usePeriodicRender(isInWindow ? null : OFFSCREEN_RENDER_INTERVAL_MS);
-
-  const StyledGauge = GAUGES_BY_STYLE[display.config.gaugeStyle];
-  const hasValue = state === 'live' || state === 'stale';
   return (
-    <View ref={viewRef} style={state === 'stale' && styles.stale}>
-      <VisibilityContext value={isScreenVisible && isInWindow}>
-        <StyledGauge display={display} hasValue={hasValue} {...props} />
-      </VisibilityContext>
+    <View ref={viewRef} style={style}>
+      <OffscreenContext value={!isInWindow}>{children}</OffscreenContext>
     </View>
+  );
+}
+
+/** A live gauge in its configured style. Props: `width`, `maxDialSize` and `isAlarmActive`. */
+export function Gauge({ display, ...props }) {
+  const state = useReadingState(display.item.id);
+  const StyledGauge = GAUGES_BY_STYLE[display.config.gaugeStyle];
+  return (
+    <WindowAwareView style={state === 'stale' && styles.stale}>
+      <StyledGauge display={display} hasValue={state === 'live' || state === 'stale'} {...props} />
+    </WindowAwareView>
   );
 }
 

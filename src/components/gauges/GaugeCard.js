@@ -10,6 +10,7 @@ import { formatMultiplier, formatRate } from '../../utils/formatting';
 import { Hint } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
+import { FixedSizeText } from '../common/FixedSizeText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
@@ -24,7 +25,19 @@ const MIN_CORNER_SPACE = 110;
 function MeasuredRate({ itemId }) {
   const { bus } = useServices();
   const rateHz = useLiveValue(() => bus.getMeasuredRateHz(itemId), 1000);
-  return rateHz !== null && <Hint>{formatRate(rateHz >= 3 ? Math.round(rateHz) : rateHz)}</Hint>;
+  if (rateHz === null) return null;
+  return (
+    <FixedSizeText
+      variant="detail"
+      tone="secondary"
+      allowFontScaling
+      width={46}
+      height={19}
+      style={styles.rate}
+    >
+      {formatRate(rateHz >= 3 ? Math.round(rateHz) : rateHz)}
+    </FixedSizeText>
+  );
 }
 
 function GaugeStatus({ display, alarmSide, readingState, isHero }) {
@@ -114,5 +127,6 @@ const styles = StyleSheet.create({
   header: { minHeight: 21 },
   cornerHeader: { marginBottom: -14 },
   label: { flex: 1 },
+  rate: { textAlign: 'right' },
   body: { flexGrow: 1, justifyContent: 'center' },
 });

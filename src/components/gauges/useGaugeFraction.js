@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useIsOffscreen } from '../../contexts/OffscreenContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useIsVisible } from '../../contexts/VisibilityContext';
 import { useLiveValue } from '../../hooks/useLiveValue';
@@ -19,7 +20,8 @@ const MIN_ANIMATED_DISTANCE = 1.5;
  */
 export function useGaugeFraction({ item, unit, axis }, trackLength) {
   const { bus } = useServices();
-  const isVisible = useIsVisible();
+  const isOffscreen = useIsOffscreen();
+  const isVisible = useIsVisible() && !isOffscreen;
   const fraction = useSharedValue(0);
 
   useEffect(() => {

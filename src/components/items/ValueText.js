@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
+import { usePalette } from '../../contexts/PaletteContext';
 import { estimateTextWidth, fitFontSize } from '../../utils/textSize';
-import { AppText } from '../common/AppText';
 import { FixedSizeText } from '../common/FixedSizeText';
 
 const UNIT_CHARACTER_WIDTH = 7.5;
@@ -16,7 +16,16 @@ export function estimateValueWidth(text, unitLabel, fontSize) {
 }
 
 /** A bold figure with its unit in small type, sized to fit `width`. Words and dashes get no unit. */
-export function ValueText({ text, unitLabel, width, maxFontSize, tone, textAlign }) {
+export function ValueText({
+  text,
+  unitLabel,
+  width,
+  maxFontSize,
+  tone,
+  textAlign,
+  allowFontScaling,
+}) {
+  const unitColor = usePalette().secondaryText;
   const isNumber = /\d/.test(text);
   const hasUnit = isNumber && Boolean(unitLabel);
   const figureWidth = hasUnit ? Math.max(width - estimateUnitWidth(unitLabel), width / 2) : width;
@@ -24,16 +33,13 @@ export function ValueText({ text, unitLabel, width, maxFontSize, tone, textAlign
     <FixedSizeText
       variant="value"
       tone={isNumber ? tone : 'secondary'}
+      allowFontScaling={allowFontScaling}
       width={width}
       height={Math.ceil(maxFontSize * LINE_HEIGHT_RATIO)}
       style={{ fontSize: fitFontSize(text, figureWidth, maxFontSize), textAlign }}
     >
       {text}
-      {hasUnit && (
-        <AppText variant="caption" tone="secondary" allowFontScaling={false} style={styles.unit}>
-          {` ${unitLabel}`}
-        </AppText>
-      )}
+      {hasUnit && <Text style={[styles.unit, { color: unitColor }]}>{` ${unitLabel}`}</Text>}
     </FixedSizeText>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TRACE_TONES } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useLiveValue } from '../../hooks/useLiveValue';
@@ -16,7 +16,6 @@ import { estimateValueWidth, ValueText } from '../items/ValueText';
 
 const RANGE_INTERVAL_MS = 500;
 const VALUE_FONT_SIZE = 19;
-const MAX_VALUE_FONT_SCALE = 1.2;
 /** Fits the words that replace a value, such as "Paused". */
 const MIN_VALUE_WIDTH = 72;
 
@@ -37,17 +36,16 @@ function TraceValue({ view, display }) {
     return { text: formatReading(reading, display), isLive: reading.state === 'live' };
   });
   const { axis, unit, decimalCount } = display;
-  const fontSize =
-    VALUE_FONT_SIZE * Math.min(useWindowDimensions().fontScale, MAX_VALUE_FONT_SCALE);
   const axisEndWidths = [axis.min, axis.max].map((value) =>
-    estimateValueWidth(formatNumber(value, decimalCount), unit.label, fontSize),
+    estimateValueWidth(formatNumber(value, decimalCount), unit.label, VALUE_FONT_SIZE),
   );
   return (
     <ValueText
       text={text}
       unitLabel={unit.label}
       width={Math.max(MIN_VALUE_WIDTH, ...axisEndWidths)}
-      maxFontSize={fontSize}
+      maxFontSize={VALUE_FONT_SIZE}
+      allowFontScaling
       textAlign="right"
       tone={isLive ? undefined : 'secondary'}
     />
