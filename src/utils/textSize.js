@@ -1,5 +1,5 @@
 /** An upper estimate of the width of a bold tabular digit in a system font, in em. */
-const DIGIT_WIDTH_RATIO = 0.66;
+const DIGIT_WIDTH_RATIO = 0.68;
 
 export function estimateTextWidth(text, fontSize) {
   return text.length * DIGIT_WIDTH_RATIO * fontSize;

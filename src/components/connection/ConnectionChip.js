@@ -5,6 +5,7 @@ import { formatVehicleName } from '../../constants/engineProfiles';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useLayout } from '../../hooks/useLayout';
 import { useLiveValue } from '../../hooks/useLiveValue';
 import { useServiceState } from '../../hooks/useServiceState';
 import { selectVehicle } from '../../store/vehiclesSlice';
@@ -25,12 +26,13 @@ const STATUSES = {
 export function ConnectionChip() {
   const navigation = useNavigation();
   const palette = usePalette();
+  const { isNarrow } = useLayout();
   const { connection, bus } = useServices();
   const { text: statusText, tone } = STATUSES[useServiceState(connection, ({ status }) => status)];
   const vehicle = useSelector(selectVehicle);
   const voltage = useLiveValue(() => bus.getFreshSample('adapterVoltage')?.value.toFixed(1), 1000);
   const text = statusText ?? formatVehicleName(vehicle);
-  const voltageText = voltage && !statusText ? `· ${voltage} V` : '';
+  const voltageText = voltage && !statusText && !isNarrow ? `· ${voltage} V` : '';
 
   return (
     <Touchable

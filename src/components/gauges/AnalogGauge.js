@@ -10,7 +10,7 @@ import { DialIndicator } from './DialIndicator';
 function DialReadout({ display, size, isAlarmActive }) {
   const { text, state } = useReadout(display);
   const liveTone = isAlarmActive ? 'error' : undefined;
-  const fontSize = fitFontSize(text, size * 0.48, size * 0.2);
+  const fontSize = fitFontSize(text, size * 0.49, size * 0.2);
   const unitFontSize = Math.max(12, size * 0.068);
   const hasUnit = ['live', 'stale', 'waiting'].includes(state);
   return (

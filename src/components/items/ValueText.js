@@ -3,7 +3,7 @@ import { usePalette } from '../../contexts/PaletteContext';
 import { estimateTextWidth, fitFontSize } from '../../utils/textSize';
 import { FixedSizeText } from '../common/FixedSizeText';
 
-const UNIT_CHARACTER_WIDTH = 7.5;
+const UNIT_CHARACTER_WIDTH = 8.5;
 const LINE_HEIGHT_RATIO = 1.2;
 
 function estimateUnitWidth(unitLabel) {
