@@ -14,6 +14,8 @@ export function useIsInWindow(viewRef) {
   const previousTopRef = useRef(null);
 
   useTick(() => {
+    // On unmount, React clears the ref before it stops the tick.
+    if (!viewRef.current) return;
     const { top, bottom } = viewRef.current.getBoundingClientRect();
     // A view that moves may enter the window before the next measurement.
     const margin = top === previousTopRef.current ? 0 : windowHeight;
