@@ -91,6 +91,13 @@ export function formatValueWithUnit(baseValue, display) {
   return appendUnit(formatValue(baseValue, display), display.unit.label);
 }
 
+/** Formats the end of the display's axis that has more characters. */
+export function formatLongestValue({ axis, decimalCount }) {
+  const minText = formatNumber(axis.min, decimalCount);
+  const maxText = formatNumber(axis.max, decimalCount);
+  return minText.length > maxText.length ? minText : maxText;
+}
+
 /** Formats a reading of the sample bus: its value, or the word that replaces it. */
 export function formatReading(reading, display) {
   return reading.text ?? formatValue(reading.value, display);

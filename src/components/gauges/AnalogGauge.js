@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useReadout } from '../../hooks/useReadout';
 import { formatMultiplier } from '../../utils/formatting';
+import { formatLongestValue } from '../../utils/itemDisplay';
 import { fitFontSize } from '../../utils/textSize';
 import { AppText } from '../common/AppText';
 import { FixedSizeText } from '../common/FixedSizeText';
@@ -10,7 +11,9 @@ import { DialIndicator } from './DialIndicator';
 function DialReadout({ display, size, isAlarmActive }) {
   const { text, state } = useReadout(display);
   const liveTone = isAlarmActive ? 'error' : undefined;
-  const fontSize = fitFontSize(text, size * 0.49, size * 0.2);
+  // Every value on the axis gets one font size, so the figure does not resize as it gains a digit.
+  const paddedText = text.padStart(formatLongestValue(display).length);
+  const fontSize = fitFontSize(paddedText, size * 0.49, size * 0.2);
   const unitFontSize = Math.max(12, size * 0.068);
   const hasUnit = ['live', 'stale', 'waiting'].includes(state);
   return (

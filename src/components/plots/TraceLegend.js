@@ -5,7 +5,7 @@ import { useLiveValue } from '../../hooks/useLiveValue';
 import { getDisplayRange } from '../../services/plots/plotFrame';
 import { MAX_TRACE_COUNT } from '../../services/plots/viewport';
 import { formatNumber } from '../../utils/formatting';
-import { formatReading } from '../../utils/itemDisplay';
+import { formatLongestValue, formatReading } from '../../utils/itemDisplay';
 import { decimateSeries } from '../../utils/tracePath';
 import { Hint } from '../common/AppText';
 import { IconButton } from '../common/Button';
@@ -35,15 +35,13 @@ function TraceValue({ view, display }) {
     const reading = view.getReading(display.item.id);
     return { text: formatReading(reading, display), isLive: reading.state === 'live' };
   });
-  const { axis, unit, decimalCount } = display;
-  const axisEndWidths = [axis.min, axis.max].map((value) =>
-    estimateValueWidth(formatNumber(value, decimalCount), unit.label, VALUE_FONT_SIZE),
-  );
+  const { unit } = display;
+  const valueWidth = estimateValueWidth(formatLongestValue(display), unit.label, VALUE_FONT_SIZE);
   return (
     <ValueText
       text={text}
       unitLabel={unit.label}
-      width={Math.max(MIN_VALUE_WIDTH, ...axisEndWidths)}
+      width={Math.max(MIN_VALUE_WIDTH, valueWidth)}
       maxFontSize={VALUE_FONT_SIZE}
       allowFontScaling
       textAlign="right"
